@@ -1,1 +1,4 @@
+export * from './calendar';
 export * from './nutrition';
+export * from './text';
+export * from './weight';

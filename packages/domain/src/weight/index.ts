@@ -1,0 +1,2 @@
+export * from './weightInput';
+export * from './weightUnits';
