@@ -1,0 +1,6 @@
+export interface LinkOpener {
+  /** Rejects when no installed app handles `url`, e.g. `tel:` on a tablet. */
+  openUrl(url: string): Promise<void>;
+  /** Opens this app's page in the OS settings. */
+  openSettings(): Promise<void>;
+}
