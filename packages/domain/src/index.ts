@@ -1,4 +1,6 @@
+export * from './accounts';
 export * from './calendar';
+export * from './callables';
 export * from './nutrition';
 export * from './text';
 export * from './weight';

@@ -1,0 +1,13 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+export interface Clock {
+  getNowMs(): number;
+}
+
+/** Everything outside the process that a handler uses. Entry points supply it. */
+export interface ServerDependencies {
+  firestore: Firestore;
+  auth: Auth;
+  clock: Clock;
+}

@@ -1,0 +1,3 @@
+import type { FunctionModule } from './core/functionModule';
+
+export const FUNCTION_MODULES: FunctionModule[] = [];
