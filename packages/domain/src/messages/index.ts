@@ -1,0 +1,3 @@
+export * from './messageBody';
+export * from './messageCallables';
+export * from './thread';

@@ -1,0 +1,19 @@
+import * as yup from 'yup';
+import { formatNumber } from '../text';
+
+export const MESSAGE_MAX_LENGTH = 2000;
+
+const EMPTY_BODY_MESSAGE = 'Write a message';
+// trim() keeps zero-width characters, which would send an empty bubble.
+const VISIBLE_CHARACTER_PATTERN = /[^\s\u200b-\u200f\u2060]/;
+
+/** Validates a patient's or a staff member's message. The result is trimmed. */
+export const messageBodySchema = yup
+  .string()
+  .trim()
+  .required(EMPTY_BODY_MESSAGE)
+  .matches(VISIBLE_CHARACTER_PATTERN, EMPTY_BODY_MESSAGE)
+  .max(
+    MESSAGE_MAX_LENGTH,
+    `Shorten your message to ${formatNumber(MESSAGE_MAX_LENGTH)} characters`,
+  );

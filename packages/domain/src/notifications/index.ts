@@ -1,0 +1,5 @@
+export * from './blockedWords';
+export * from './push';
+export * from './pushCallables';
+export * from './reminder';
+export * from './templates';
