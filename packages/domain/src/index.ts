@@ -4,6 +4,7 @@ export * from './callables';
 export * from './messages';
 export * from './notifications';
 export * from './nutrition';
+export * from './records';
 export * from './serviceHours';
 export * from './text';
 export * from './weight';
