@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createFunctions } from '../../functions/src/createFunctions';
 import type { ServerDependencies } from '../../functions/src/dependencies';
 import { createSetClockOffsetFunction, devClock } from './devClock';
+import { FakePushSender } from './FakePushSender';
 
 const app = initializeApp();
 const firestore = getFirestore(app);
@@ -12,6 +13,7 @@ const dependencies: ServerDependencies = {
   firestore,
   auth: getAuth(app),
   clock: devClock,
+  pushSender: new FakePushSender(firestore),
 };
 
 module.exports = {

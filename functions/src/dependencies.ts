@@ -1,5 +1,6 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { PushSender } from './push/pushSender';
 
 export interface Clock {
   getNowMs(): number;
@@ -10,4 +11,6 @@ export interface ServerDependencies {
   firestore: Firestore;
   auth: Auth;
   clock: Clock;
+  /** `null` until the operator adds a push provider. */
+  pushSender: PushSender | null;
 }

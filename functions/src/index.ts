@@ -10,4 +10,5 @@ module.exports = createFunctions({
   firestore: getFirestore(app),
   auth: getAuth(app),
   clock: { getNowMs: Date.now },
+  pushSender: null,
 });

@@ -29,6 +29,7 @@ export function createTestServer(
     firestore,
     auth,
     clock: { getNowMs: Date.now },
+    pushSender: null,
     ...overrides,
   };
   return {
