@@ -1,7 +1,6 @@
 import * as yup from 'yup';
+import { MESSAGE_MAX_LENGTH } from '../records';
 import { formatNumber } from '../text';
-
-export const MESSAGE_MAX_LENGTH = 2000;
 
 const EMPTY_BODY_MESSAGE = 'Write a message';
 // trim() keeps zero-width characters, which would send an empty bubble.
