@@ -29,6 +29,14 @@ export class FakeKeyValueStorage implements KeyValueStorage {
     return this.backend.getMany(keys);
   }
 
+  async setMany(entries: Record<string, string>): Promise<void> {
+    this.assertWritable();
+    for (const [key, value] of Object.entries(entries)) {
+      this.assertValueFits(key, value);
+    }
+    await this.backend.setMany(entries);
+  }
+
   async removeMany(keys: string[]): Promise<void> {
     this.assertWritable();
     await this.backend.removeMany(keys);

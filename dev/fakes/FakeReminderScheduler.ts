@@ -1,11 +1,8 @@
+import type { Reminder, ReminderType } from '@sorrel/domain';
 import { createStore } from 'zustand/vanilla';
 import { BufferedEmitter } from '../../src/helpers/BufferedEmitter';
 import type { Clock } from '../../src/platform/clock';
-import type {
-  Reminder,
-  ReminderScheduler,
-  ReminderType,
-} from '../../src/platform/reminderScheduler';
+import type { ReminderScheduler } from '../../src/platform/reminderScheduler';
 import type { Unsubscribe } from '../../src/platform/unsubscribe';
 
 export class FakeReminderScheduler implements ReminderScheduler {

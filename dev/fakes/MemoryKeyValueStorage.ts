@@ -21,6 +21,12 @@ export class MemoryKeyValueStorage implements KeyValueStorage {
     );
   }
 
+  async setMany(entries: Record<string, string>): Promise<void> {
+    for (const [key, value] of Object.entries(entries)) {
+      this.values.set(key, value);
+    }
+  }
+
   async removeMany(keys: string[]): Promise<void> {
     keys.forEach(key => this.values.delete(key));
   }

@@ -1,14 +1,5 @@
+import type { Reminder, ReminderType } from '@sorrel/domain';
 import type { Unsubscribe } from './unsubscribe';
-
-export const REMINDER_TYPES = ['orderOpens', 'reviewDone'] as const;
-export type ReminderType = (typeof REMINDER_TYPES)[number];
-
-export interface Reminder {
-  id: string;
-  type: ReminderType;
-  fireAt: number;
-  text: string;
-}
 
 /** Reminders are displayed only while `notificationPermission` is granted. */
 export interface ReminderScheduler {
