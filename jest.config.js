@@ -35,7 +35,7 @@ const nodeProject = {
 const reactNativeProject = {
   ...baseProject,
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
+  resolver: `${SUPPORT_DIRECTORY}/reactNativeResolver.js`,
   transform: {
     '\\.mjs$': ESBUILD_TRANSFORMER,
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',

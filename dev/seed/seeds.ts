@@ -1,0 +1,5 @@
+import { seedAuthUsers } from './authUsers.seed';
+import type { Seed } from './seedContext';
+
+/** The seeds run in this order, on empty emulators. */
+export const SEEDS: Seed[] = [seedAuthUsers];
