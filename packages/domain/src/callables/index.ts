@@ -1,2 +1,4 @@
 export * from './definition';
 export * from './errors';
+export * from './functionsUrl';
+export * from './inputSchemas';
