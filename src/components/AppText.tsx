@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ColorToken } from '../constants/colors';
+import {
+  FONT_FAMILIES,
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  type FontWeight,
+  type TextVariant,
+} from '../constants/typography';
+import { useTheme } from '../context/ThemeContext';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  /** Overrides the weight of variant. */
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+  /** Takes the free width of a Row and wraps inside it. */
+  isFlexible?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  isFlexible = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        styles[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        isFlexible && styles.flexible,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...TEXT_VARIANTS, flexible: { flex: 1 } });

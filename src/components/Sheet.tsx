@@ -1,0 +1,136 @@
+import { useEffect, type ReactNode } from 'react';
+import {
+  BackHandler,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CARD_GAP, RADII, SPACING } from '../constants/layout';
+import { SheetPortal } from '../context/SheetContext';
+import { createThemedStyles } from '../helpers/createThemedStyles';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+const ANIMATION_DURATION_MS = 220;
+
+interface SheetPanelProps {
+  title: string;
+  /** An element before the title, such as an IconDisc. */
+  leading?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet. Its children cannot use navigation hooks; pass callbacks. */
+export function Sheet({
+  isOpen,
+  ...panelProps
+}: SheetPanelProps & { isOpen: boolean }): ReactNode {
+  if (!isOpen) {
+    return null;
+  }
+  return (
+    <SheetPortal>
+      <SheetPanel {...panelProps} />
+    </SheetPortal>
+  );
+}
+
+function SheetPanel({
+  title,
+  leading,
+  onClose,
+  children,
+}: SheetPanelProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onClose();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <Animated.View
+        entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={styles.scrim}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}
+      >
+        <Animated.View
+          entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
+          style={styles.panel}
+        >
+          <Row style={styles.header}>
+            {leading}
+            <AppText isFlexible role="heading" variant="subheading">
+              {title}
+            </AppText>
+            <IconButton
+              variant="plain"
+              icon="close"
+              iconColor="textMuted"
+              accessibilityLabel="Close"
+              onPress={onClose}
+            />
+          </Row>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: Math.max(insets.bottom, SPACING.md) },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+  },
+  content: { gap: CARD_GAP, paddingTop: 4, paddingHorizontal: SPACING.md },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { AppText } from './AppText';
+import { Column } from './Column';
+import { FieldError } from './FieldError';
+import { InputBox, type InputBoxProps } from './InputBox';
+import { Row } from './Row';
+
+export interface TextFieldProps extends InputBoxProps {
+  label: string;
+  /** A control at the right of the label, such as a TextLink. */
+  labelAction?: ReactNode;
+  hint?: string;
+  errorMessage?: string;
+}
+
+export function TextField({
+  label,
+  labelAction,
+  hint,
+  errorMessage,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const isInvalid = errorMessage !== undefined;
+  return (
+    <Column gap="xs">
+      <Row>
+        <AppText isFlexible variant="label">
+          {label}
+        </AppText>
+        {labelAction}
+      </Row>
+      <InputBox
+        aria-label={label}
+        accessibilityHint={errorMessage ?? hint}
+        isInvalid={isInvalid}
+        {...inputProps}
+      />
+      {isInvalid && <FieldError message={errorMessage} />}
+      {!isInvalid && hint !== undefined && (
+        <AppText variant="caption" color="textMuted">
+          {hint}
+        </AppText>
+      )}
+    </Column>
+  );
+}

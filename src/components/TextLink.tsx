@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ColorToken } from '../constants/colors';
+import { MIN_TOUCH_SIZE } from '../constants/layout';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface LabeledAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface TextLinkProps extends LabeledAction {
+  variant?: 'label' | 'caption';
+  color?: ColorToken;
+  /** "link" when the press leaves the app. */
+  role?: 'button' | 'link';
+  accessibilityLabel?: string;
+}
+
+/** A text control with a full-size touch target that occupies one text line. */
+export function TextLink({
+  label,
+  onPress,
+  variant = 'label',
+  color = 'primary',
+  role = 'button',
+  accessibilityLabel = label,
+}: TextLinkProps): ReactNode {
+  return (
+    <Touchable
+      role={role}
+      feedback="fade"
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.link}
+    >
+      <AppText variant={variant} weight="bold" color={color}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minWidth: MIN_TOUCH_SIZE,
+    marginVertical: -13,
+    paddingVertical: 13,
+    alignItems: 'center',
+  },
+});
