@@ -5,7 +5,7 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
   /** The result has every key in `keys`, with `null` for an absent one. */
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** Writes every entry in one transaction, or none. */
+  /** Atomic per key only: on iOS a rejection can leave some keys written. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;

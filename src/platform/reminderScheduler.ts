@@ -5,7 +5,10 @@ import type { Unsubscribe } from './unsubscribe';
 export interface ReminderScheduler {
   /** Replaces a reminder with the same `id`. Rejects if `fireAt` has passed. */
   scheduleReminder(reminder: Reminder): Promise<void>;
-  /** Reminders that have not fired yet. */
+  /**
+   * Reminders that have not fired yet. Android's force stop cancels the alarms
+   * but not this list, so schedule listed reminders again at launch.
+   */
   listReminders(): Promise<Reminder[]>;
   cancelReminder(reminderId: string): Promise<void>;
   /** Also removes displayed reminders from the notification centre. */
