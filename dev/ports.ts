@@ -13,7 +13,6 @@ export interface Ports {
   firestore: number;
   firestoreWebsocket: number;
   functions: number;
-  functionsInspector: number;
   hub: number;
   logging: number;
   eventarc: number;
@@ -32,12 +31,11 @@ export function getPorts(portOffset: number): Ports {
     firestore: firstPort + 3,
     firestoreWebsocket: firstPort + 4,
     functions: firstPort + 5,
-    functionsInspector: firstPort + 6,
-    hub: firstPort + 7,
-    logging: firstPort + 8,
-    eventarc: firstPort + 9,
-    tasks: firstPort + 10,
-    metadata: firstPort + 11,
+    hub: firstPort + 6,
+    logging: firstPort + 7,
+    eventarc: firstPort + 8,
+    tasks: firstPort + 9,
+    metadata: firstPort + 10,
     metro: DEFAULT_METRO_PORT + portOffset,
   };
 }

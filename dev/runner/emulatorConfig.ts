@@ -44,6 +44,9 @@ export function prepareCliEnvironment(
     npm_config_offline: 'true',
     // In seconds. The default of 10 is too short on a loaded machine.
     FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+    // One process per function; the default adds one per concurrent request.
+    // --inspect-functions uses a single process, but misroutes requests under load.
+    FUNCTIONS_EMULATOR_PARALLEL: '1',
   };
 }
 

@@ -19,7 +19,6 @@ export async function checkEmulatorPrerequisites(): Promise<void> {
     'firestore',
     'firestoreWebsocket',
     'functions',
-    'functionsInspector',
     'hub',
     'logging',
     'eventarc',
@@ -82,9 +81,6 @@ function startFirebaseCli(
         'emulators:start',
         '--only=auth,firestore,functions',
         `--project=${EMULATOR_PROJECT_ID}`,
-        // Runs all functions in one warm process, one request at a time. The
-        // default is a cold process per function and per concurrent request.
-        `--inspect-functions=${readPorts().functionsInspector}`,
       ],
       cwd: runDirectory,
       env: prepareCliEnvironment(runDirectory),
