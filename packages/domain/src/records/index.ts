@@ -4,6 +4,8 @@ export * from './foodEntry';
 export * from './habits';
 export * from './message';
 export * from './monthSummary';
+export * from './mutation';
 export * from './profile';
+export * from './recordTypes';
 export * from './savedFood';
 export * from './weighIn';

@@ -1,0 +1,53 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { FirestoreRecordServer } from '../services/record.service';
+import { SyncEngine } from '../sync/SyncEngine';
+import { useServices } from './ServicesContext';
+
+const SyncContext = createContext<SyncEngine | null>(null);
+
+interface SyncProviderProps {
+  userId: string;
+  /** email and displayName stand in for the profile's until it is pulled. */
+  email: string;
+  displayName: string;
+  children: ReactNode;
+}
+
+/** Syncs the records of userId for as long as it is mounted. */
+export function SyncProvider({
+  userId,
+  email,
+  displayName,
+  children,
+}: SyncProviderProps): ReactElement {
+  const services = useServices();
+  const engine = useMemo(
+    () =>
+      new SyncEngine({
+        user: { id: userId, email, displayName },
+        server: new FirestoreRecordServer(services.firebase.firestore, userId),
+        keyValueStorage: services.keyValueStorage,
+        clock: services.clock,
+        networkMonitor: services.networkMonitor,
+        appLifecycle: services.appLifecycle,
+      }),
+    [services, userId, email, displayName],
+  );
+  useEffect(() => engine.startSync(), [engine]);
+  return <SyncContext value={engine}>{children}</SyncContext>;
+}
+
+export function useSyncEngine(): SyncEngine {
+  const engine = useContext(SyncContext);
+  if (!engine) {
+    throw new Error('useSyncEngine requires a SyncProvider ancestor');
+  }
+  return engine;
+}

@@ -1,0 +1,118 @@
+import { createDefaultProfile, type ProfileIdentity } from '@sorrel/domain';
+import type { AppLifecycle } from '../platform/appLifecycle';
+import type { Clock } from '../platform/clock';
+import type { KeyValueStorage } from '../platform/keyValueStorage';
+import type { NetworkMonitor } from '../platform/networkMonitor';
+import type { Unsubscribe } from '../platform/unsubscribe';
+import { AccountStorage } from '../storage/AccountStorage';
+import { LocalDatabase } from '../storage/LocalDatabase';
+import { flushOutbox } from './flushOutbox';
+import { pullChanges, PULLED_RECORD_TYPES } from './pullChanges';
+import type { RecordServer } from './recordServer';
+import { RecordStore } from './RecordStore';
+import { RetryingWorker } from './RetryingWorker';
+
+export interface SyncDependencies {
+  user: Omit<ProfileIdentity, 'createdAt'>;
+  server: RecordServer;
+  keyValueStorage: KeyValueStorage;
+  clock: Clock;
+  networkMonitor: NetworkMonitor;
+  appLifecycle: AppLifecycle;
+}
+
+/** Decides when one account's records are pushed and pulled. */
+export class SyncEngine {
+  readonly recordStore: RecordStore;
+  private readonly database: LocalDatabase;
+  private flushWorker: RetryingWorker | null = null;
+  private pullWorker: RetryingWorker | null = null;
+
+  constructor(private readonly dependencies: SyncDependencies) {
+    const { user, keyValueStorage, clock } = dependencies;
+    const storage = new AccountStorage(keyValueStorage, user.id);
+    this.database = new LocalDatabase(storage, clock);
+    this.recordStore = new RecordStore(
+      this.database,
+      createDefaultProfile({ ...user, createdAt: clock.getNowMs() }),
+      () => this.flushWorker?.requestRun(),
+    );
+  }
+
+  /** Syncs now and on each trigger, until the returned function is called. */
+  startSync(): Unsubscribe {
+    const controller = new AbortController();
+    this.createWorkers(controller.signal);
+    const subscriptions = [
+      this.dependencies.networkMonitor.subscribe(this.requestSync),
+      this.subscribeToForeground(),
+      this.subscribeToPullStateReset(),
+    ];
+    this.requestSync();
+    return () => {
+      controller.abort();
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      this.flushWorker?.cancelRetry();
+      this.pullWorker?.cancelRetry();
+    };
+  }
+
+  /** Does nothing while offline. */
+  requestSync = (): void => {
+    this.flushWorker?.requestRun();
+    this.pullWorker?.requestRun();
+  };
+
+  /** True on a new phone, and while a corrupt value is being pulled again. */
+  isAwaitingFirstPull(): boolean {
+    return (
+      this.database.isOpen() &&
+      this.countPulledTypes() < PULLED_RECORD_TYPES.length
+    );
+  }
+
+  private createWorkers(signal: AbortSignal): void {
+    const { server, networkMonitor } = this.dependencies;
+    const run = { database: this.database, server, signal };
+    const canRun = (): boolean => !signal.aborted && networkMonitor.isOnline();
+    this.flushWorker = new RetryingWorker(async () => {
+      await flushOutbox(run);
+      return this.recordStore.countRefusedMutations() === 0;
+    }, canRun);
+    this.pullWorker = new RetryingWorker(async () => {
+      await pullChanges(run);
+      return true;
+    }, canRun);
+  }
+
+  /** Ignores inactive to active, which every iOS system prompt causes. */
+  private subscribeToForeground(): Unsubscribe {
+    const { appLifecycle } = this.dependencies;
+    let wasInBackground = appLifecycle.getState() === 'background';
+    return appLifecycle.subscribe(state => {
+      if (state === 'background') {
+        wasInBackground = true;
+      } else if (state === 'active' && wasInBackground) {
+        wasInBackground = false;
+        this.requestSync();
+      }
+    });
+  }
+
+  /** Reading a corrupt partition resets the pull state of its record type. */
+  private subscribeToPullStateReset(): Unsubscribe {
+    let previousCount = this.countPulledTypes();
+    return this.database.subscribe(() => {
+      const count = this.countPulledTypes();
+      if (count < previousCount) {
+        this.pullWorker?.requestRun();
+      }
+      previousCount = count;
+    });
+  }
+
+  private countPulledTypes(): number {
+    return PULLED_RECORD_TYPES.filter(type => this.recordStore.hasPulled(type))
+      .length;
+  }
+}
