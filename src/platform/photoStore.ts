@@ -1,3 +1,6 @@
+/** Stored photos are scaled down to this length on their longer edge. */
+export const PHOTO_MAX_EDGE_PX = 2048;
+
 export interface PhotoKey {
   userId: string;
   photoId: string;
