@@ -1,3 +1,4 @@
 export * from './messageBody';
 export * from './messageCallables';
+export * from './messageHistory';
 export * from './thread';
