@@ -19,6 +19,7 @@ import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePhotoStore } from './FakePhotoStore';
 import { FakePushService } from './FakePushService';
 import { FakeReminderScheduler } from './FakeReminderScheduler';
+import { FakeSafeAreaProvider } from './FakeSafeAreaProvider';
 import { FakeSecureStorage } from './FakeSecureStorage';
 import { FakeSplashScreen } from './FakeSplashScreen';
 
@@ -83,6 +84,7 @@ export function createFakePlatform(
     BlurView: FakeBlurView,
     CameraView: createFakeCameraView(camera),
     DatePicker: createFakeDatePicker(appearance),
+    SafeAreaProvider: FakeSafeAreaProvider,
     ...overrides,
   };
 }

@@ -1,3 +1,4 @@
+import type { ComponentType, PropsWithChildren } from 'react';
 import type { Appearance } from './appearance';
 import type { AppLifecycle } from './appLifecycle';
 import type { BiometricAuthenticator } from './biometricAuthenticator';
@@ -46,4 +47,5 @@ export interface PlatformServices {
   BlurView: BlurView;
   CameraView: CameraView;
   DatePicker: DatePicker;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
 }
