@@ -1,0 +1,5 @@
+<!-- These mirror src/constants/colors.ts. -->
+<resources>
+    <color name="background">#F7FAF8</color>
+    <color name="primary">#047857</color>
+</resources>
