@@ -1,9 +1,15 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { onRequest } from 'firebase-functions/https';
 import { createFunctions } from '../../functions/src/createFunctions';
 import type { ServerDependencies } from '../../functions/src/dependencies';
+import { flagOverdueReviews } from '../../functions/src/orders/flagOverdueReviews';
+import { reconcilePayments } from '../../functions/src/payments/reconcilePayments';
 import { createSetClockOffsetFunction, devClock } from './devClock';
+import { getDevSigningSecret } from './devSigningSecret';
+import { FakeMediaStore } from './FakeMediaStore';
+import { FakePaymentGateway } from './FakePaymentGateway';
 import { FakePushSender } from './FakePushSender';
 
 const app = initializeApp();
@@ -13,10 +19,19 @@ const dependencies: ServerDependencies = {
   firestore,
   auth: getAuth(app),
   clock: devClock,
+  mediaStore: new FakeMediaStore(),
+  getSigningSecret: getDevSigningSecret,
+  paymentGateway: new FakePaymentGateway(firestore),
   pushSender: new FakePushSender(firestore),
 };
 
 module.exports = {
   ...createFunctions(dependencies),
   setClockOffset: createSetClockOffsetFunction(),
+  // The emulator does not run onSchedule functions.
+  runScheduledJobs: onRequest({ cors: true }, async (_request, response) => {
+    await flagOverdueReviews(dependencies);
+    await reconcilePayments(dependencies);
+    response.status(204).end();
+  }),
 };

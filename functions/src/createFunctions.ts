@@ -1,18 +1,17 @@
 import { FUNCTIONS_REGION } from '@sorrel/domain';
-import type { CallableOptions } from 'firebase-functions/https';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { createCallableFunction } from './core/createCallableFunction';
-import type { CloudFunctions } from './core/functionModule';
+import type { CloudFunctions, FunctionOptions } from './core/functionModule';
 import type { ServerDependencies } from './dependencies';
 import { FUNCTION_MODULES } from './modules';
 
 /**
  * Creates every Cloud Function. entryOptions holds the options that only one
- * entry point needs, such as bound secrets, by endpoint name.
+ * entry point needs, such as bound secrets.
  */
 export function createFunctions(
   dependencies: ServerDependencies,
-  entryOptions: Record<string, CallableOptions> = {},
+  entryOptions: FunctionOptions = {},
 ): CloudFunctions {
   setGlobalOptions({ region: FUNCTIONS_REGION });
   const functions: CloudFunctions = {};
@@ -27,7 +26,10 @@ export function createFunctions(
         },
       );
     }
-    Object.assign(functions, functionModule.createTriggers?.(dependencies));
+    Object.assign(
+      functions,
+      functionModule.createTriggers?.(dependencies, entryOptions),
+    );
   }
   return functions;
 }

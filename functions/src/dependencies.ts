@@ -1,5 +1,8 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { Integration } from './integrations/signature';
+import type { MediaStore } from './media/mediaStore';
+import type { PaymentGateway } from './payments/paymentGateway';
 import type { PushSender } from './push/pushSender';
 
 export interface Clock {
@@ -11,6 +14,11 @@ export interface ServerDependencies {
   firestore: Firestore;
   auth: Auth;
   clock: Clock;
+  mediaStore: MediaStore;
+  /** A function, because a secret is readable only during a request. */
+  getSigningSecret(integration: Integration): string;
+  /** `null` until the operator adds a payment gateway. */
+  paymentGateway: PaymentGateway | null;
   /** `null` until the operator adds a push provider. */
   pushSender: PushSender | null;
 }

@@ -1,14 +1,31 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { defineSecret } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions';
+import { FirestoreMediaStore } from './media/FirestoreMediaStore';
 
 const app = initializeApp();
+const firestore = getFirestore(app);
+
+const signingSecrets = {
+  website: defineSecret('WEBSITE_SIGNING_SECRET'),
+  carrier: defineSecret('CARRIER_SIGNING_SECRET'),
+};
 
 // The runtime discovers functions as properties of the CommonJS exports.
-module.exports = createFunctions({
-  firestore: getFirestore(app),
-  auth: getAuth(app),
-  clock: { getNowMs: Date.now },
-  pushSender: null,
-});
+module.exports = createFunctions(
+  {
+    firestore,
+    auth: getAuth(app),
+    clock: { getNowMs: Date.now },
+    mediaStore: new FirestoreMediaStore(firestore),
+    getSigningSecret: integration => signingSecrets[integration].value(),
+    paymentGateway: null,
+    pushSender: null,
+  },
+  {
+    registerPatient: { secrets: [signingSecrets.website] },
+    handleCarrierWebhook: { secrets: [signingSecrets.carrier] },
+  },
+);

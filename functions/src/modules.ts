@@ -1,5 +1,16 @@
 import type { FunctionModule } from './core/functionModule';
+import { integrationsModule } from './integrations/integrationsModule';
 import { messagesModule } from './messages/messagesModule';
+import { ordersModule } from './orders/ordersModule';
+import { paymentsModule } from './payments/paymentsModule';
+import { productsModule } from './products/productsModule';
 import { pushModule } from './push/pushModule';
 
-export const FUNCTION_MODULES: FunctionModule[] = [messagesModule, pushModule];
+export const FUNCTION_MODULES: FunctionModule[] = [
+  integrationsModule,
+  messagesModule,
+  ordersModule,
+  paymentsModule,
+  productsModule,
+  pushModule,
+];

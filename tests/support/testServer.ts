@@ -1,6 +1,9 @@
 import { invokeCallable } from '@sorrel/domain';
 import type { CallableDefinition } from '@sorrel/domain';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
+import { getDevSigningSecret } from '../../dev/functions/devSigningSecret';
+import { FakeMediaStore } from '../../dev/functions/FakeMediaStore';
+import { FakePaymentGateway } from '../../dev/functions/FakePaymentGateway';
 import type { Endpoint } from '../../functions/src/core/endpoint';
 import type { ServerDependencies } from '../../functions/src/dependencies';
 import { FUNCTION_MODULES } from '../../functions/src/modules';
@@ -29,6 +32,9 @@ export function createTestServer(
     firestore,
     auth,
     clock: { getNowMs: Date.now },
+    mediaStore: new FakeMediaStore(),
+    getSigningSecret: getDevSigningSecret,
+    paymentGateway: new FakePaymentGateway(firestore),
     pushSender: null,
     ...overrides,
   };

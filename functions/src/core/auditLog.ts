@@ -15,6 +15,8 @@ export interface Actor {
 
 export const PATIENT_ACTOR: Actor = { id: null, name: 'Patient' };
 export const SYSTEM_ACTOR: Actor = { id: null, name: 'System' };
+export const WEBSITE_ACTOR: Actor = { id: null, name: 'Website' };
+export const CARRIER_ACTOR: Actor = { id: null, name: 'Carrier' };
 
 export interface AuditEntry extends Partial<
   Omit<AuditEvent, 'id' | 'createdAt' | 'actorId' | 'actorName'>

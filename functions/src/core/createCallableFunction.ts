@@ -1,4 +1,4 @@
-import { CallableError, REFUSAL_CODES, isRefusalReason } from '@sorrel/domain';
+import { CallableError } from '@sorrel/domain';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import type {
   CallableFunction,
@@ -7,6 +7,7 @@ import type {
 } from 'firebase-functions/https';
 import type { ServerDependencies } from '../dependencies';
 import type { Caller, Endpoint } from './endpoint';
+import { toHttpsError } from './toHttpsError';
 
 export function createCallableFunction(
   dependencies: ServerDependencies,
@@ -21,13 +22,7 @@ export function createCallableFunction(
         data: request.data,
       });
     } catch (error) {
-      if (error instanceof CallableError && isRefusalReason(error.reason)) {
-        throw new HttpsError(REFUSAL_CODES[error.reason], error.message, {
-          reason: error.reason,
-          field: error.field,
-        });
-      }
-      throw error;
+      throw error instanceof CallableError ? toHttpsError(error) : error;
     }
   });
 }

@@ -23,6 +23,7 @@ export const REFUSAL_CODES = {
   already_reviewed: 'failed-precondition',
   date_reason_required: 'failed-precondition',
   tracking_format_unknown: 'failed-precondition',
+  already_registered: 'already-exists',
   sku_taken: 'already-exists',
   image_type_unsupported: 'invalid-argument',
   image_too_large: 'invalid-argument',

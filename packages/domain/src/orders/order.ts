@@ -17,6 +17,8 @@ export const ORDER_KIND_LABELS: Record<OrderKind, string> = {
 /** The time after payment within which a pharmacist reviews an order. */
 export const REVIEW_DEADLINE_MS = 24 * HOUR_MS;
 
+const CHECK_IN_VALIDITY_MS = 24 * HOUR_MS;
+
 const orderItemSchema = v.object({
   sku: v.string(),
   name: v.string(),
@@ -84,6 +86,11 @@ export function isReviewOverdue(
     order.paidAt !== null &&
     nowMs - order.paidAt > REVIEW_DEADLINE_MS
   );
+}
+
+/** An expired check-in must be confirmed again before the order is paid. */
+export function isCheckInExpired(order: Pick<Order, 'kind' | 'confirmedAt'>, nowMs: number): boolean {
+  return order.kind === 'treatment' && nowMs - order.confirmedAt > CHECK_IN_VALIDITY_MS;
 }
 
 /** Converts "sr 20431", "#20431" or "20431" to "SR-20431". */

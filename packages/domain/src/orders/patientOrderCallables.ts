@@ -42,6 +42,12 @@ const createOrderRequestSchema = yup.object({
   items: yup
     .array(basketItemSchema)
     .required()
+    .test({
+      name: 'unique-sku',
+      message: 'items must not repeat a sku',
+      skipAbsent: true,
+      test: items => new Set(items.map(({ sku }) => sku)).size === items.length,
+    })
     .when('kind', {
       is: 'treatment',
       then: schema => schema.max(0),
