@@ -1,0 +1,25 @@
+import { Badge } from '@mantine/core';
+import { HOUR_MS } from '@sorrel/domain';
+import type { ReactElement } from 'react';
+import { formatWaitTime } from '../helpers/formats';
+
+const LONG_WAIT_MS = 20 * HOUR_MS;
+
+interface WaitBadgeProps {
+  waitMs: number;
+  isOverdue?: boolean;
+}
+
+export function WaitBadge({
+  waitMs,
+  isOverdue = false,
+}: WaitBadgeProps): ReactElement {
+  if (isOverdue) {
+    return <Badge color="red">{formatWaitTime(waitMs)} · Overdue</Badge>;
+  }
+  return (
+    <Badge color={waitMs >= LONG_WAIT_MS ? 'yellow' : 'gray'}>
+      {formatWaitTime(waitMs)}
+    </Badge>
+  );
+}

@@ -1,0 +1,6 @@
+import { getUkDate } from '@sorrel/domain';
+import { useNowMs } from './useNowMs';
+
+export function useUkToday(): string {
+  return getUkDate(useNowMs());
+}

@@ -1,0 +1,59 @@
+import { Flex } from '@mantine/core';
+import { formatDateWithYear, getUkDate } from '@sorrel/domain';
+import type { ReactElement } from 'react';
+import { useParams } from 'react-router';
+import { BackButton } from '../components/layout/BackButton';
+import {
+  PageBody,
+  PageColumns,
+  PageFrame,
+} from '../components/layout/PageFrame';
+import { RecordContent } from '../components/layout/RecordContent';
+import { MessageLog } from '../components/messages/MessageLog';
+import { MessagePatientButton } from '../components/messages/MessagePatientButton';
+import { PatientOrdersCard } from '../components/orders/PatientOrdersCard';
+import { NextOrderCard } from '../components/patients/NextOrderCard';
+import { PatientDetails } from '../components/patients/PatientDetails';
+import { SectionCard } from '../components/SectionCard';
+import { useLiveRecord } from '../hooks/useLiveRecord';
+import { observeAccount } from '../services/patient.service';
+
+export function PatientPage(): ReactElement {
+  const result = useLiveRecord(observeAccount, useParams().userId);
+  return (
+    <RecordContent result={result} recordName="patient">
+      {account => (
+        <PageFrame
+          key={account.userId}
+          title={account.name}
+          subtitle={`Patient since ${formatDateWithYear(getUkDate(account.createdAt))}`}
+          leading={<BackButton listPath="/patients" />}
+          actions={<MessagePatientButton userId={account.userId} />}
+        >
+          <PageBody>
+            <PageColumns
+              main={
+                <>
+                  <PatientOrdersCard userId={account.userId} />
+                  <SectionCard title="Messages">
+                    <Flex mah={420}>
+                      <MessageLog userId={account.userId} />
+                    </Flex>
+                  </SectionCard>
+                </>
+              }
+              side={
+                <>
+                  <SectionCard title="Details">
+                    <PatientDetails account={account} />
+                  </SectionCard>
+                  <NextOrderCard userId={account.userId} />
+                </>
+              }
+            />
+          </PageBody>
+        </PageFrame>
+      )}
+    </RecordContent>
+  );
+}
