@@ -12,7 +12,12 @@ export const EMULATOR_FIREBASE_OPTIONS = {
 export function getEmulatorHosts(
   ports: Ports,
   host = LOOPBACK_HOST,
-): { host: string; authPort: number; firestorePort: number; functionsPort: number } {
+): {
+  host: string;
+  authPort: number;
+  firestorePort: number;
+  functionsPort: number;
+} {
   return {
     host,
     authPort: ports.auth,

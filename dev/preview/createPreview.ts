@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+import { version as appVersion } from '../../package.json';
+import { createFirebaseClient } from '../../src/config/firebaseClient';
+import {
+  EMULATOR_FIREBASE_OPTIONS,
+  getEmulatorHosts,
+} from '../emulatorProject';
+import type { FakeAppearance } from '../fakes/FakeAppearance';
+import { createPersistentFakePlatform } from '../fakes/persistentFakePlatform';
+import { inferPorts } from '../ports';
+import { simulateNetwork } from './networkSimulation';
+import type { Preview } from './preview';
+
+export async function createPreview(): Promise<Preview> {
+  const ports = inferPorts('preview', Number(location.port));
+  const platform = await createPersistentFakePlatform(AsyncStorage);
+  simulateNetwork(platform.networkMonitor);
+  followBrowserColorScheme(platform.appearance);
+
+  const firebase = createFirebaseClient(
+    EMULATOR_FIREBASE_OPTIONS,
+    platform.secureStorage,
+    getEmulatorHosts(ports),
+  );
+  const config = { websiteUrl: 'https://example.com', appVersion };
+  return {
+    platform,
+    ports,
+    services: { ...platform, firebase, config },
+    async signInAs({ email, password }) {
+      await signInWithEmailAndPassword(firebase.auth, email, password);
+    },
+  };
+}
+
+function followBrowserColorScheme(appearance: FakeAppearance): void {
+  const darkQuery = matchMedia('(prefers-color-scheme: dark)');
+  function applyColorScheme(): void {
+    appearance.setSystemColorScheme(darkQuery.matches ? 'dark' : 'light');
+  }
+  applyColorScheme();
+  darkQuery.addEventListener('change', applyColorScheme);
+}

@@ -1,0 +1,23 @@
+import type { AppServices } from '../../src/config/appServices';
+import type { FakePlatform } from '../fakes/fakePlatform';
+import type { Ports } from '../ports';
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+/** What the dev controls and the browser tests operate on. */
+export interface Preview {
+  platform: FakePlatform;
+  ports: Ports;
+  services: AppServices;
+  /** Replaces the session without going through the sign-in screen. */
+  signInAs(credentials: Credentials): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    sorrelPreview: Preview;
+  }
+}
