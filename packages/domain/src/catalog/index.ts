@@ -1,0 +1,3 @@
+export * from './catalogLine';
+export * from './foodOrigin';
+export * from './shards';

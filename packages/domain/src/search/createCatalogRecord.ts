@@ -1,0 +1,50 @@
+import {
+  encodeCatalogFood,
+  getFoodOrigin,
+  type CatalogRecord,
+} from '../catalog';
+import type { Food } from '../nutrition';
+import { extractTerms } from './terms';
+
+/** A food with the data that ranks it. */
+export interface CatalogEntry {
+  food: Food;
+  /** 0..1. */
+  popularity: number;
+  /** Other complete names of the food. */
+  aliases: string[];
+  /** Further text that the food can be found by. */
+  keywords: string;
+}
+
+/** "Heinz Ketchup" by Heinz gets the same terms as "Ketchup" by Heinz. */
+function extractNameTerms(name: string, brandTerms: string[]): string[] {
+  const terms = extractTerms(name);
+  const termsWithoutBrand = terms.filter(term => !brandTerms.includes(term));
+  return termsWithoutBrand.length > 0 ? termsWithoutBrand : terms;
+}
+
+export function createCatalogRecord({
+  food,
+  popularity,
+  aliases,
+  keywords,
+}: CatalogEntry): CatalogRecord {
+  const brandTerms = extractTerms(food.brand ?? '');
+  const termsByName = [food.name, ...aliases].map(name =>
+    extractNameTerms(name, brandTerms),
+  );
+  const primaryTerms = brandTerms.concat(...termsByName);
+  const keywordTerms = extractTerms(`${food.detail ?? ''} ${keywords}`).filter(
+    term => !primaryTerms.includes(term),
+  );
+  return {
+    barcode: food.barcode ?? '',
+    isGeneric: getFoodOrigin(food.id) === 'cofid',
+    popularity,
+    nameTerms: termsByName.map(terms => terms.join(' ')).join('|'),
+    brandTerms: brandTerms.join(' '),
+    keywordTerms: keywordTerms.join(' '),
+    foodJson: encodeCatalogFood(food),
+  };
+}

@@ -1,0 +1,107 @@
+import type { Food, Portion } from '../nutrition';
+import type { FoodEntry } from '../records';
+import { roundDecimal } from '../text';
+import type { QueryAmount } from './parseFoodQuery';
+
+/** The fields of a FoodEntry that say how much was eaten. */
+export type ResolvedAmount = Pick<
+  FoodEntry,
+  'quantityType' | 'quantity' | 'portionLabel' | 'grams'
+>;
+
+/** In "10 grapes" the count is of grapes, not of these. */
+const BULK_LABEL_PATTERN = /\b(handful|serving)$/;
+const PARTIAL_LABEL_PATTERN = /^(half|third of|quarter of) an? /;
+const CONTAINER_WORDS = [
+  'bag',
+  'bar',
+  'bottle',
+  'can',
+  'pack',
+  'pot',
+  'sachet',
+  'tub',
+];
+const UNNAMED_CONTAINER_PATTERN = /\b(pack|bag|container)$/;
+
+function hasWords({ label }: Portion, words: string[]): boolean {
+  const labelWords = label.split(' ');
+  return words.every(word => labelWords.includes(word));
+}
+
+function findItemPortion(
+  portions: Portion[],
+  count: number,
+): Portion | undefined {
+  const items = portions.filter(({ label }) => !BULK_LABEL_PATTERN.test(label));
+  // "Half a pizza" is not half of a slice, and "2 rice" is not two spoonfuls.
+  const partPattern = count < 1 ? /(slice|spoon|cup)$/ : /(spoon|^cup)$/;
+  const wholeItem = items.find(({ label }) => !partPattern.test(label));
+  return wholeItem ?? (count < 1 ? undefined : portions[0]);
+}
+
+function findNamedPortion(
+  portions: Portion[],
+  portionWords: string[],
+): Portion | undefined {
+  const namedPortion = portions.find(portion =>
+    hasWords(portion, portionWords),
+  );
+  if (namedPortion !== undefined) {
+    return namedPortion;
+  }
+  const phrase = portionWords.join(' ');
+  if (phrase === 'piece' || phrase === 'medium') {
+    return findItemPortion(portions, 1);
+  }
+  return CONTAINER_WORDS.includes(phrase)
+    ? portions.find(({ label }) => UNNAMED_CONTAINER_PATTERN.test(label))
+    : undefined;
+}
+
+function findPortion(
+  food: Food,
+  count: number,
+  portionWords: string[],
+): Portion | undefined {
+  if (portionWords.join(' ') === 'serving') {
+    return (
+      food.portions.find(({ label }) => label === 'serving') ?? food.portions[0]
+    );
+  }
+  const wholePortions = food.portions.filter(
+    ({ label }) => !PARTIAL_LABEL_PATTERN.test(label),
+  );
+  return portionWords.length === 0
+    ? findItemPortion(wholePortions, count)
+    : findNamedPortion(wholePortions, portionWords);
+}
+
+/**
+ * Applies a typed `amount` to `food`. Returns null, rather than a guess, if the
+ * food has no such portion. The result is not checked against the entry limits.
+ */
+export function resolveQueryAmount(
+  amount: QueryAmount,
+  food: Food,
+): ResolvedAmount | null {
+  if (amount.kind === 'weight') {
+    return {
+      quantityType: 'grams',
+      quantity: amount.grams,
+      portionLabel: null,
+      grams: amount.grams,
+    };
+  }
+  const portion = findPortion(food, amount.count, amount.portionWords);
+  if (portion === undefined) {
+    return null;
+  }
+  const quantity = roundDecimal(amount.count, 2);
+  return {
+    quantityType: 'portion',
+    quantity,
+    portionLabel: portion.label,
+    grams: roundDecimal(quantity * portion.grams, 1),
+  };
+}
