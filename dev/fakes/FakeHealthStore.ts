@@ -1,9 +1,4 @@
-import {
-  addDaysToDate,
-  getLocalDate,
-  getLocalDayStartMs,
-  listDates,
-} from '@sorrel/domain';
+import { addDaysToDate, getLocalDate, listDates } from '@sorrel/domain';
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../../src/platform/clock';
 import type {
@@ -13,6 +8,7 @@ import type {
   TimeRange,
   WeightSample,
 } from '../../src/platform/healthStore';
+import { isInRange, toTimeRange } from '../../src/platform/timeRange';
 import { generateStepSamples, type StepSample } from './stepSamples';
 
 interface FakeHealthState {
@@ -23,10 +19,6 @@ interface FakeHealthState {
   generatedDayCount: number;
   stepSamples: StepSample[];
   weightSamples: WeightSample[];
-}
-
-function isInRange(timestampMs: number, range: TimeRange): boolean {
-  return timestampMs >= range.startMs && timestampMs < range.endMs;
 }
 
 function sumSteps(samples: StepSample[], range: TimeRange): number {
@@ -78,10 +70,7 @@ export class FakeHealthStore implements HealthStore {
     return listDates(startDate, endDate)
       .map(date => ({
         date,
-        steps: sumSteps(samples, {
-          startMs: getLocalDayStartMs(date),
-          endMs: getLocalDayStartMs(addDaysToDate(date, 1)),
-        }),
+        steps: sumSteps(samples, toTimeRange(date, date)),
       }))
       .filter(day => day.steps > 0);
   }

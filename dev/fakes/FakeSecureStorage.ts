@@ -19,10 +19,6 @@ export class FakeSecureStorage implements SecureStorage {
     this.store.setState(Object.fromEntries(otherEntries), true);
   }
 
-  async clear(): Promise<void> {
-    this.store.setState({}, true);
-  }
-
   listKeys(): string[] {
     return Object.keys(this.store.getState());
   }

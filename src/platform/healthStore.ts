@@ -7,7 +7,7 @@ export type HealthAccess =
   | { status: 'unsupported' | 'notInstalled' | 'denied' }
   | { status: 'granted'; canReadSteps: boolean; canReadWeight: boolean };
 
-/** `startMs` is inclusive and `endMs` is exclusive. */
+/** `startMs` is inclusive and `endMs`, which must be later, is exclusive. */
 export interface TimeRange {
   startMs: number;
   endMs: number;

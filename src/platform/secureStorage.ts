@@ -1,8 +1,6 @@
-/** Encrypted storage for credentials: iOS Keychain or Android Keystore. */
+/** Encrypted storage for credentials. It is empty after a reinstall. */
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
-  /** Also removes items that the iOS Keychain kept across a reinstall. */
-  clear(): Promise<void>;
 }

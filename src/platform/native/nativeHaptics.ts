@@ -1,0 +1,12 @@
+import { trigger } from 'react-native-haptic-feedback';
+import type { Haptics } from '../haptics';
+
+const FEEDBACK_TYPES = {
+  selection: 'selection',
+  success: 'notificationSuccess',
+  error: 'notificationError',
+} as const;
+
+export const nativeHaptics: Haptics = {
+  playEffect: effect => trigger(FEEDBACK_TYPES[effect]),
+};
