@@ -1,6 +1,15 @@
 import { seedAuthUsers } from './authUsers.seed';
 import { seedMessages } from './messages.seed';
+import { seedPatients } from './patients.seed';
+import { seedProducts } from './products.seed';
 import type { Seed } from './seedContext';
+import { seedStaff } from './staff.seed';
 
 /** The seeds run in this order, on empty emulators. */
-export const SEEDS: Seed[] = [seedAuthUsers, seedMessages];
+export const SEEDS: Seed[] = [
+  seedAuthUsers,
+  seedStaff,
+  seedProducts,
+  seedPatients,
+  seedMessages,
+];

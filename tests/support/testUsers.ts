@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createSearchTokens } from '@sorrel/domain';
 import type { Account, StaffRole } from '@sorrel/domain';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
+import { buildSampleAccount } from '../../dev/seed/pharmacy/patients';
 import { getAccounts, getStaff } from '../../functions/src/core/collections';
 
 const TEST_PASSWORD = 'test-password';
-export const TEST_TREATMENT_SKU = 'TEST-TREATMENT';
 
 export interface TestUser {
   uid: string;
@@ -24,19 +23,7 @@ export async function createTestPatient(
   );
   await getAccounts(getEmulatorAdmin().firestore)
     .doc(user.uid)
-    .set({
-      userId: user.uid,
-      status: 'active',
-      email: user.email,
-      name: user.name,
-      dateOfBirth: '1984-03-12',
-      phone: '07700 900123',
-      gatewayCustomerId: `customer-${randomUUID()}`,
-      treatmentSku: TEST_TREATMENT_SKU,
-      searchTokens: createSearchTokens(user.name, user.email),
-      createdAt: Date.now(),
-      ...overrides,
-    });
+    .set({ ...buildSampleAccount(user, Date.now()), ...overrides });
   return user;
 }
 
