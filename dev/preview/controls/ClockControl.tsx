@@ -19,14 +19,13 @@ export function ClockControl({ platform, ports }: Preview): ReactElement {
   const { offsetMs } = useStore(clock.store);
   const dateTime = useClockValue(formatLocalDateTime);
 
-  async function setOffset(newOffsetMs: number): Promise<void> {
-    clock.runFromMs(Date.now() + newOffsetMs);
+  useEffect(() => {
     const url = getFunctionUrl(ports, 'setClockOffset');
-    await fetchFromHost(`${url}?offsetMs=${newOffsetMs}`, { method: 'POST' });
-  }
+    fetchFromHost(`${url}?offsetMs=${offsetMs}`, { method: 'POST' }).catch(console.error);
+  }, [offsetMs, ports]);
 
-  function submitDateTime(form: FormData): Promise<void> {
-    return setOffset(Date.parse(String(form.get('dateTime'))) - Date.now());
+  function submitDateTime(form: FormData): void {
+    clock.runFromMs(Date.parse(String(form.get('dateTime'))));
   }
 
   return (
@@ -36,11 +35,11 @@ export function ClockControl({ platform, ports }: Preview): ReactElement {
       </p>
       <div className="control-row">
         {CLOCK_STEPS.map(({ label, durationMs }) => (
-          <button key={label} onClick={() => setOffset(offsetMs + durationMs)}>
+          <button key={label} onClick={() => clock.advanceByMs(durationMs)}>
             {label}
           </button>
         ))}
-        <button onClick={() => setOffset(0)}>Now</button>
+        <button onClick={() => clock.resetToSystemTime()}>Now</button>
       </div>
       <form className="control-row" action={submitDateTime}>
         <input
