@@ -57,7 +57,7 @@ const IMPORT_BOUNDARIES = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/build/', 'android/', 'ios/', 'vendor/']),
+  globalIgnores(['**/build/', '.cache/', 'android/', 'ios/', 'vendor/']),
   js.configs.recommended,
   {
     files: ['**/*.{js,mjs}'],

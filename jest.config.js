@@ -21,7 +21,6 @@ const baseProject = {
   // Node's export conditions select Firebase's Node builds, which reach the emulators.
   testEnvironment: 'node',
   setupFiles: [EMULATOR_SETUP],
-  modulePathIgnorePatterns: ['<rootDir>/build/'],
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],

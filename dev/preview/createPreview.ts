@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { signInWithEmailAndPassword } from 'firebase/auth';
-import { version as appVersion } from '../../package.json';
+import { version as appVersion } from '../../app.json';
 import { createFirebaseClient } from '../../src/config/firebaseClient';
 import {
   EMULATOR_FIREBASE_OPTIONS,
@@ -23,7 +23,7 @@ export async function createPreview(): Promise<Preview> {
     platform.secureStorage,
     getEmulatorHosts(ports),
   );
-  const config = { websiteUrl: 'https://example.com', appVersion };
+  const config = { websiteUrl: 'https://sorrel.example', appVersion };
   return {
     platform,
     ports,

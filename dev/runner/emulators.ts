@@ -5,7 +5,7 @@ import {
   writeFunctionsManifest,
 } from '../../scripts/bundle/functionsPackage';
 import { EMULATOR_PROJECT_ID } from '../emulatorProject';
-import { readPortOffset, readPorts } from '../nodeEnvironment';
+import { readPortOffset } from '../nodeEnvironment';
 import { prepareCliEnvironment, writeEmulatorConfig } from './emulatorConfig';
 import { classifyEmulatorLine } from './emulatorOutput';
 import { assertPortsFree, findExecutable } from './prerequisites';

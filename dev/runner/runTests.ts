@@ -75,7 +75,9 @@ runSupervised(async supervisor => {
   const passedCount = jestResult.passedCount + browserResult.passedCount;
   const failedCount = jestResult.failedCount + browserResult.failedCount;
   const isSuccess =
-    passedCount > 0 && jestResult.exitCode === 0 && browserResult.exitCode === 0;
+    passedCount > 0 &&
+    jestResult.exitCode === 0 &&
+    browserResult.exitCode === 0;
   await supervisor.exitWithCode(
     isSuccess ? 0 : 1,
     `${passedCount} passed, ${failedCount} failed`,

@@ -16,5 +16,8 @@ it('counts a Playwright error outside any test as a failure', () => {
     stats: { expected: 4, unexpected: 1 },
   });
 
-  expect(parsePlaywrightReport(json)).toEqual({ passedCount: 4, failedCount: 2 });
+  expect(parsePlaywrightReport(json)).toEqual({
+    passedCount: 4,
+    failedCount: 2,
+  });
 });

@@ -44,7 +44,9 @@ export function bundleApp(
 
 export function bundleFunctions(outputDirectory: string): void {
   writeFunctionsManifest(outputDirectory);
-  buildSync(getFunctionsBuildOptions('functions/src/index.ts', outputDirectory));
+  buildSync(
+    getFunctionsBuildOptions('functions/src/index.ts', outputDirectory),
+  );
   assertNoDevSources(join(outputDirectory, 'index.js.map'));
 }
 

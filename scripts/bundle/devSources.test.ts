@@ -19,11 +19,15 @@ it.each([
 ])('rejects %s path into dev/', (_kind, source) => {
   const sourceMapPath = writeSourceMap([resolve('App.tsx'), source]);
 
-  expect(() => assertNoDevSources(sourceMapPath)).toThrow('includes dev/testLogins.ts');
+  expect(() => assertNoDevSources(sourceMapPath)).toThrow(
+    'includes dev/testLogins.ts',
+  );
 });
 
 it("accepts a dependency's own dev directory", () => {
-  const sourceMapPath = writeSourceMap([resolve('node_modules/example/dev/index.js')]);
+  const sourceMapPath = writeSourceMap([
+    resolve('node_modules/example/dev/index.js'),
+  ]);
 
   expect(() => assertNoDevSources(sourceMapPath)).not.toThrow();
 });

@@ -9,7 +9,9 @@ export function assertNoDevSources(sourceMapPath: string): void {
   const sourceMap: unknown = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   const devPaths = v
     .parse(sourceMapSchema, sourceMap)
-    .sources.map(source => relative('.', resolve(dirname(sourceMapPath), source)))
+    .sources.map(source =>
+      relative('.', resolve(dirname(sourceMapPath), source)),
+    )
     .filter(path => path.startsWith(`dev${sep}`));
   if (devPaths.length > 0) {
     throw new Error(`${sourceMapPath} includes ${devPaths.join(', ')}`);

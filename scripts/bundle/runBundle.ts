@@ -12,7 +12,9 @@ const BUNDLERS = new Map<string, (outputDirectory: string) => void>([
 const allTargets = [...BUNDLERS.keys()];
 const requestedTargets = process.argv.slice(2);
 
-for (const target of requestedTargets.length > 0 ? requestedTargets : allTargets) {
+for (const target of requestedTargets.length > 0
+  ? requestedTargets
+  : allTargets) {
   const bundleTarget = BUNDLERS.get(target);
   if (bundleTarget === undefined) {
     throw new RangeError(

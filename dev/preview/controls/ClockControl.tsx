@@ -1,5 +1,5 @@
 import { formatLocalDateTime } from '@sorrel/domain';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useClockValue } from '../../../src/hooks/useClockValue';
 import { getFunctionUrl } from '../../functionUrl';
@@ -21,7 +21,9 @@ export function ClockControl({ platform, ports }: Preview): ReactElement {
 
   useEffect(() => {
     const url = getFunctionUrl(ports, 'setClockOffset');
-    fetchFromHost(`${url}?offsetMs=${offsetMs}`, { method: 'POST' }).catch(console.error);
+    fetchFromHost(`${url}?offsetMs=${offsetMs}`, { method: 'POST' }).catch(
+      console.error,
+    );
   }, [offsetMs, ports]);
 
   function submitDateTime(form: FormData): void {
