@@ -25,7 +25,7 @@ const services = {
   ...platform,
   firebase,
   pushService: new FakePushService(),
-  config: { websiteUrl: 'https://sorrel.example', appVersion: version },
+  config: { websiteUrl: 'https://example.com', appVersion: version },
 };
 
 function Root() {

@@ -25,7 +25,7 @@ const PALETTES = {
 
 /**
  * Imitates the iOS inline calendar. Its buttons are named "Previous month",
- * "Next month" and by date, e.g. "8 January 2027".
+ * "Next month" and by date, e.g. "8 Jan 2027".
  */
 export function createFakeDatePicker(appearance: Appearance): DatePicker {
   return function FakeDatePicker({
