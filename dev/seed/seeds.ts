@@ -1,4 +1,5 @@
 import { seedAuthUsers } from './authUsers.seed';
+import { seedCatalog } from './catalog.seed';
 import { seedMessages } from './messages.seed';
 import { seedPatients } from './patients.seed';
 import { seedProducts } from './products.seed';
@@ -9,6 +10,7 @@ import { seedStaff } from './staff.seed';
 export const SEEDS: Seed[] = [
   seedAuthUsers,
   seedStaff,
+  seedCatalog,
   seedProducts,
   seedPatients,
   seedMessages,

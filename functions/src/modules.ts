@@ -1,4 +1,5 @@
 import type { FunctionModule } from './core/functionModule';
+import { foodsModule } from './foods/foodsModule';
 import { integrationsModule } from './integrations/integrationsModule';
 import { messagesModule } from './messages/messagesModule';
 import { ordersModule } from './orders/ordersModule';
@@ -7,6 +8,7 @@ import { productsModule } from './products/productsModule';
 import { pushModule } from './push/pushModule';
 
 export const FUNCTION_MODULES: FunctionModule[] = [
+  foodsModule,
   integrationsModule,
   messagesModule,
   ordersModule,
