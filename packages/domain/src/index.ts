@@ -1,3 +1,4 @@
+export * from './accountDeletion';
 export * from './accounts';
 export * from './audit';
 export * from './barcodes';
@@ -12,5 +13,6 @@ export * from './products';
 export * from './records';
 export * from './search';
 export * from './serviceHours';
+export * from './signIn';
 export * from './text';
 export * from './weight';

@@ -1,0 +1,2 @@
+export * from './deletionCallables';
+export * from './deletionForm';

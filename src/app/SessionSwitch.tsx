@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useSessionContext } from '../context/SessionContext';
+import { SignedInApp } from './SignedInApp';
+import { SignedOutApp } from './SignedOutApp';
+
+export function SessionSwitch(): ReactNode {
+  const { state } = useSessionContext();
+  switch (state.status) {
+    case 'restoring':
+      // The native launch screen is still showing.
+      return null;
+    case 'signed_out':
+      return <SignedOutApp />;
+    case 'signed_in':
+      return <SignedInApp key={state.session.userId} />;
+  }
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { QueryProvider } from '../context/QueryProvider';
+import { useSession } from '../context/SessionContext';
+import { SyncProvider } from '../context/SyncContext';
+import { navigationRef } from '../navigation/navigationRef';
+import { NavigationRoot } from '../navigation/NavigationRoot';
+import { RootNavigator } from '../navigation/RootNavigator';
+
+/** Mounts everything that belongs to one account. Signing out unmounts it all. */
+export function SignedInApp(): ReactNode {
+  const { userId, email, name } = useSession();
+  return (
+    <QueryProvider>
+      <SyncProvider userId={userId} email={email} displayName={name}>
+        <NavigationRoot ref={navigationRef}>
+          <RootNavigator />
+        </NavigationRoot>
+      </SyncProvider>
+    </QueryProvider>
+  );
+}

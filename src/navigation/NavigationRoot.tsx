@@ -1,0 +1,54 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
+import { useMemo, type ReactNode, type Ref } from 'react';
+import { SheetProvider } from '../context/SheetContext';
+import { useTheme } from '../context/ThemeContext';
+import { ToastProvider } from '../context/ToastContext';
+import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
+import type { RootStackParamList } from './routes';
+
+interface NavigationRootProps {
+  ref?: Ref<NavigationContainerRef<RootStackParamList>>;
+  children: ReactNode;
+}
+
+/** Hosts a navigator, with sheets and toasts drawn above it. */
+export function NavigationRoot({
+  ref,
+  children,
+}: NavigationRootProps): ReactNode {
+  const navigationTheme = useNavigationTheme();
+  useHideSplashScreen();
+  return (
+    <ToastProvider>
+      <SheetProvider>
+        <NavigationContainer ref={ref} theme={navigationTheme}>
+          {children}
+        </NavigationContainer>
+      </SheetProvider>
+    </ToastProvider>
+  );
+}
+
+function useNavigationTheme(): Theme {
+  const { scheme, colors } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.text,
+        border: colors.border,
+        notification: colors.primary,
+      },
+    }),
+    [scheme, colors],
+  );
+}

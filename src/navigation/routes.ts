@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CodeDelivery } from '../hooks/account/useCodeRequest';
+
+export type SignInStackParamList = {
+  SignIn: undefined;
+  SignInCode: { email: string; delivery: CodeDelivery };
+  ResetPassword: { email: string };
+};
+
+export type TodayStackParamList = {
+  Today: undefined;
+};
+
+export type TabParamList = {
+  TodayTab: NavigatorScreenParams<TodayStackParamList> | undefined;
+};
+
+/** The screens that cover the tab bar. */
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  DeleteAccount: undefined;
+};
+
+export type SignInScreenProps<Name extends keyof SignInStackParamList> =
+  NativeStackScreenProps<SignInStackParamList, Name>;
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+// React Navigation's documented way to type useNavigation().
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,92 @@
+import { timeoutManager } from '@tanstack/react-query';
+import {
+  configure,
+  renderAsync,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { terminate } from 'firebase/firestore';
+import { App } from '../../App';
+import {
+  EMULATOR_FIREBASE_OPTIONS,
+  getEmulatorHosts,
+} from '../../dev/emulatorProject';
+import {
+  createFakePlatform,
+  type FakePlatform,
+} from '../../dev/fakes/fakePlatform';
+import { readPorts } from '../../dev/nodeEnvironment';
+import type { AppServices } from '../../src/config/appServices';
+import { createFirebaseClient } from '../../src/config/firebaseClient';
+import { signInWithPassword } from '../../src/services/auth.service';
+import { saveSession } from '../../src/storage/sessionStorage';
+import type { TestUser } from './testUsers';
+
+export const TEST_WEBSITE_URL = 'https://pharmacy.example';
+
+// The first call of each function starts a process in the emulator.
+configure({ asyncUtilTimeout: 20_000 });
+
+// React Query's five-minute cache timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
+
+interface RenderAppOptions {
+  /** Signed in before launch. If omitted, the app opens as `platform` left it. */
+  patient?: Pick<TestUser, 'email' | 'password'>;
+  /** The phone. Passing the same one again restarts the app on it. */
+  platform?: FakePlatform;
+}
+
+export interface RenderedApp {
+  platform: FakePlatform;
+  services: AppServices;
+  user: ReturnType<typeof userEvent.setup>;
+}
+
+let closeRunningApp: (() => Promise<void>) | null = null;
+
+/** Quits the running app. `renderApp` and the end of each test also do. */
+export async function closeApp(): Promise<void> {
+  await closeRunningApp?.();
+  closeRunningApp = null;
+}
+
+afterEach(closeApp);
+
+/** Launches the whole app on a fake phone, against the emulators. */
+export async function renderApp({
+  patient,
+  platform = createFakePlatform(),
+}: RenderAppOptions = {}): Promise<RenderedApp> {
+  await closeApp();
+  const firebase = createFirebaseClient(
+    EMULATOR_FIREBASE_OPTIONS,
+    platform.secureStorage,
+    getEmulatorHosts(readPorts()),
+  );
+  const services: AppServices = {
+    ...platform,
+    firebase,
+    config: { websiteUrl: TEST_WEBSITE_URL, appVersion: '1.0.0' },
+  };
+  let unmountApp: (() => Promise<void>) | null = null;
+  closeRunningApp = async () => {
+    await unmountApp?.();
+    await terminate(firebase.firestore);
+    await deleteApp(firebase.app);
+  };
+
+  if (patient !== undefined) {
+    await saveSession(platform, await signInWithPassword(firebase, patient));
+  }
+  unmountApp = (await renderAsync(<App services={services} />)).unmountAsync;
+  await waitFor(() => screen.getAllByText(/./));
+  return { platform, services, user: userEvent.setup() };
+}
