@@ -61,6 +61,16 @@ it('pulls at launch', async () => {
   expect(engine.recordStore.getRecords('foodEntries')).toEqual([entry]);
 });
 
+it('makes nine requests on a launch with nothing new', async () => {
+  await saveEntryOnAnotherPhone();
+  await phone.pullChanges();
+  const pullPage = jest.spyOn(server, 'pullPage');
+
+  await startSync();
+
+  expect(pullPage).toHaveBeenCalledTimes(9);
+});
+
 it('pushes the outbox of an earlier session at launch', async () => {
   await phone.store.saveRecords('foodEntries', [entry]);
 
