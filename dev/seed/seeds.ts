@@ -1,5 +1,6 @@
 import { seedAuthUsers } from './authUsers.seed';
 import { seedCatalog } from './catalog.seed';
+import { seedDiary } from './diary.seed';
 import { seedMessages } from './messages.seed';
 import { seedPatients } from './patients.seed';
 import { seedProducts } from './products.seed';
@@ -13,5 +14,6 @@ export const SEEDS: Seed[] = [
   seedCatalog,
   seedProducts,
   seedPatients,
+  seedDiary,
   seedMessages,
 ];
