@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@sorrel/domain';
-import { createAddress, getPastEveningMs } from './patientHistories';
+import { createAddress } from './patientHistories';
 import type { PatientHistory } from './patientHistories';
 import type { SamplePatient } from './patients';
 import { SUPPLEMENTS } from './products';

@@ -1,5 +1,5 @@
 import { CallableError } from '@sorrel/domain';
-import { HttpsError, onCall } from 'firebase-functions/https';
+import { onCall } from 'firebase-functions/https';
 import type {
   CallableFunction,
   CallableOptions,
