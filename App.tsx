@@ -9,10 +9,13 @@ import { ServicesProvider } from './src/context/ServicesContext';
 import { SessionProvider } from './src/context/SessionContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { useColorScheme } from './src/hooks/useColorScheme';
+import { useFirestoreConnection } from './src/hooks/useFirestoreConnection';
 
 export function App({ services }: { services: AppServices }): ReactNode {
   const { appearance, SafeAreaProvider } = services;
   const scheme = useColorScheme(appearance);
+  useFirestoreConnection(services);
+
   return (
     <ServicesProvider services={services}>
       <GestureHandlerRootView>

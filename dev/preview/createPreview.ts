@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { signInWithEmailAndPassword } from 'firebase/auth';
 import { version as appVersion } from '../../app.json';
 import { createFirebaseClient } from '../../src/config/firebaseClient';
+import { signInWithPassword } from '../../src/services/auth.service';
+import { saveSession } from '../../src/storage/sessionStorage';
 import {
   EMULATOR_FIREBASE_OPTIONS,
   getEmulatorHosts,
@@ -9,6 +10,7 @@ import {
 import type { FakeAppearance } from '../fakes/FakeAppearance';
 import { createPersistentFakePlatform } from '../fakes/persistentFakePlatform';
 import { inferPorts } from '../ports';
+import { runWithAppClosed } from './components/RestartableApp';
 import { simulateNetwork } from './networkSimulation';
 import type { Preview } from './preview';
 
@@ -28,9 +30,10 @@ export async function createPreview(): Promise<Preview> {
     platform,
     ports,
     services: { ...platform, firebase, config },
-    async signInAs({ email, password }) {
-      await signInWithEmailAndPassword(firebase.auth, email, password);
-    },
+    signInAs: credentials =>
+      runWithAppClosed(async () =>
+        saveSession(platform, await signInWithPassword(firebase, credentials)),
+      ),
   };
 }
 

@@ -1,7 +1,7 @@
 import { createRoot } from 'react-dom/client';
-import { App } from '../../App';
 import { ServicesProvider } from '../../src/context/ServicesContext';
 import { DevControls } from './components/DevControls';
+import { RestartableApp } from './components/RestartableApp';
 import { SystemBars } from './components/SystemBars';
 import { createPreview } from './createPreview';
 import { reportElementAsViewport } from './phoneViewport';
@@ -26,7 +26,7 @@ async function startPreview(): Promise<void> {
   const preview = await createPreview();
   createRoot(screenElement).render(
     <ServicesProvider services={preview.services}>
-      <App services={preview.services} />
+      <RestartableApp services={preview.services} />
       <SystemBars />
     </ServicesProvider>,
   );
