@@ -1,7 +1,9 @@
 import {
+  buildFoodIndex,
   encodeCatalogLine,
   FOOD_SHARD_IDS,
   getFoodShardId,
+  MAX_UNKNOWN_TERM_FREQUENCY,
   type CatalogRecord,
 } from '@sorrel/domain';
 import { mkdirSync, writeFileSync } from 'node:fs';
@@ -12,6 +14,17 @@ import { BUNDLED_CATALOG_PATH, getShardPath, OUTPUT_DIRECTORY } from './paths';
 
 const BUNDLED_PRODUCT_COUNT = 12_000;
 
+/** Without these, the phone would take the name of a product it lacks for a misspelling. */
+function listTermFrequencies(
+  records: CatalogRecord[],
+): { term: string; frequency: number }[] {
+  const index = buildFoodIndex(records);
+  return index
+    .listTerms()
+    .map(term => ({ term, frequency: index.getFrequency(term) }))
+    .filter(({ frequency }) => frequency > MAX_UNKNOWN_TERM_FREQUENCY);
+}
+
 function writeBundledCatalog(records: CatalogRecord[]): void {
   const genericRecords = records.filter(record => record.isGeneric);
   const productRecords = records
@@ -19,7 +32,10 @@ function writeBundledCatalog(records: CatalogRecord[]): void {
     .slice(0, BUNDLED_PRODUCT_COUNT);
   const lines = [...genericRecords, ...productRecords].map(encodeCatalogLine);
   mkdirSync(path.dirname(BUNDLED_CATALOG_PATH), { recursive: true });
-  writeFileSync(BUNDLED_CATALOG_PATH, JSON.stringify({ lines }));
+  writeFileSync(
+    BUNDLED_CATALOG_PATH,
+    JSON.stringify({ lines, termFrequencies: listTermFrequencies(records) }),
+  );
 }
 
 function writeShards(records: CatalogRecord[]): void {

@@ -5,9 +5,10 @@ import {
   type Food,
 } from '@sorrel/domain';
 // Written by `npm run catalog:build`. Metro's inline requires defer loading it to its first use.
-import { lines } from '../generated/bundledCatalog.json';
+import { lines, termFrequencies } from '../generated/bundledCatalog.json';
 
 const LINES_PER_STEP = 500;
+const TERMS_PER_STEP = 5000;
 
 let indexPromise: Promise<FoodIndex> | null = null;
 
@@ -16,15 +17,27 @@ function yieldToEventLoop(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
 
-async function buildIndexInSteps(): Promise<FoodIndex> {
-  const index = new FoodIndex();
-  await yieldToEventLoop();
-  for (let start = 0; start < lines.length; start += LINES_PER_STEP) {
+async function processInSteps<Item>(
+  items: readonly Item[],
+  itemsPerStep: number,
+  processItem: (item: Item) => void,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += itemsPerStep) {
     await yieldToEventLoop();
-    lines
-      .slice(start, start + LINES_PER_STEP)
-      .forEach(line => index.addRecord(decodeCatalogLine(line)));
+    items.slice(start, start + itemsPerStep).forEach(processItem);
   }
+}
+
+async function buildIndexInSteps(): Promise<FoodIndex> {
+  // Lets the screen render before the bundled catalog is loaded.
+  await yieldToEventLoop();
+  const index = new FoodIndex();
+  await processInSteps(lines, LINES_PER_STEP, line =>
+    index.addRecord(decodeCatalogLine(line)),
+  );
+  await processInSteps(termFrequencies, TERMS_PER_STEP, ({ term, frequency }) =>
+    index.setFrequency(term, frequency),
+  );
   return index;
 }
 

@@ -7,10 +7,18 @@ import {
 
 /** Keeps dry rice from taking the portions of boiled rice. */
 const MAX_ENERGY_DIFFERENCE_RATIO = 0.25;
+const MAX_SINGLE_PACK_RATIO = 1.8;
 /** The size of an item varies by brand. These measures do not. */
 const MEASURE_LABEL_PATTERN =
   /(spoon|glass|splash|handful|bowl|scoop|serving|(medium|thick|thin) slice)$/;
 const SPOON_LABEL_PATTERN = /spoon$/;
+const MILLILITRES_BY_LABEL = new Map([
+  ['teaspoon', 5],
+  ['tablespoon', 15],
+  ['splash', 30],
+  ['small glass', 150],
+  ['glass', 200],
+]);
 
 function groupFoodsByName(genericEntries: CatalogEntry[]): Map<string, Food[]> {
   const foodsByName = new Map<string, Food[]>();
@@ -42,14 +50,6 @@ function findGenericFood(
   return candidates.find(hasSimilarEnergy) ?? null;
 }
 
-const MILLILITRES_BY_LABEL = new Map([
-  ['teaspoon', 5],
-  ['tablespoon', 15],
-  ['splash', 30],
-  ['small glass', 150],
-  ['glass', 200],
-]);
-
 function convertPortions(genericFood: Food, unit: Food['unit']): Portion[] {
   if (genericFood.unit === unit || unit === 'g') {
     return genericFood.portions;
@@ -60,9 +60,36 @@ function convertPortions(genericFood: Food, unit: Food['unit']): Portion[] {
   });
 }
 
+/** Whether the label gives nothing better than a pack of several servings. */
+function lacksServing(product: Food, genericFood: Food): boolean {
+  const maxServingGrams =
+    (genericFood.portions[0]?.grams ?? 0) * MAX_SINGLE_PACK_RATIO;
+  return product.portions.every(
+    ({ label, grams }) => label === 'pack' && grams > maxServingGrams,
+  );
+}
+
+function mergePortions(product: Food, genericFood: Food): Portion[] {
+  const genericPortions = convertPortions(genericFood, product.unit).filter(
+    ({ label }) => !product.portions.some(portion => portion.label === label),
+  );
+  if (lacksServing(product, genericFood)) {
+    return [
+      ...genericPortions.filter(({ label }) =>
+        MEASURE_LABEL_PATTERN.test(label),
+      ),
+      ...product.portions,
+    ];
+  }
+  return [
+    ...product.portions,
+    ...genericPortions.filter(({ label }) => SPOON_LABEL_PATTERN.test(label)),
+  ];
+}
+
 /**
  * Gives each product the spoon measures of the matching generic food, and its
- * other household measures too if the product's label has no portion.
+ * other household measures too if the product's label has no serving.
  */
 export function addHouseholdPortions(
   productEntries: CatalogEntry[],
@@ -72,19 +99,11 @@ export function addHouseholdPortions(
   return productEntries.map(entry => {
     const { food } = entry;
     const genericFood = findGenericFood(food, foodsByName);
-    if (genericFood === null) {
-      return entry;
-    }
-    const labelPattern =
-      food.portions.length === 0 ? MEASURE_LABEL_PATTERN : SPOON_LABEL_PATTERN;
-    const addedPortions = convertPortions(genericFood, food.unit).filter(
-      ({ label }) =>
-        labelPattern.test(label) &&
-        !food.portions.some(portion => portion.label === label),
-    );
-    return {
-      ...entry,
-      food: { ...food, portions: [...food.portions, ...addedPortions] },
-    };
+    return genericFood === null
+      ? entry
+      : {
+          ...entry,
+          food: { ...food, portions: mergePortions(food, genericFood) },
+        };
   });
 }

@@ -88,11 +88,9 @@ function isPlausiblePortion({ label, grams }: Portion): boolean {
   );
 }
 
-function isSamePortion(first: Portion, second: Portion): boolean {
-  return (
-    first.label === second.label ||
-    Math.abs(first.grams / second.grams - 1) < 0.03
-  );
+/** The margin allows for a serving that was weighed after cooking. */
+function isLargerPortion(pack: Portion, serving: Portion): boolean {
+  return pack.label !== serving.label && pack.grams > serving.grams * 1.1;
 }
 
 function isSingleServing({ grams }: Portion, food: Food): boolean {
@@ -112,8 +110,8 @@ export function deriveLabelPortions(food: Food, sizes: LabelSizes): Portion[] {
   const packPortions = derivePackPortions(food, sizes)
     .filter(isPlausiblePortion)
     .filter(pack => servingPortions.length > 0 || isSingleServing(pack, food))
-    .filter(
-      pack => !servingPortions.some(serving => isSamePortion(serving, pack)),
+    .filter(pack =>
+      servingPortions.every(serving => isLargerPortion(pack, serving)),
     );
   return [...servingPortions, ...packPortions].map(({ label, grams }) => ({
     label,

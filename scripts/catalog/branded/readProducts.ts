@@ -40,6 +40,8 @@ const WEIGHED_NAME_PATTERN =
 const DRINK_NAME_PATTERN =
   /^(?!.* (in|with) ).*\b(juice|smoothie|milk|drink|cola|lemonade|water|lager|beer|cider|wine)$/i;
 const MAX_DRINK_KCAL = 90;
+/** The export cuts names at this length, often in the middle of a word. */
+const TRUNCATED_NAME_LENGTH = 90;
 
 function parseColumn(row: ProductRow, column: keyof ProductRow): number | null {
   return parseNumberCell(row[column], `${column} of product ${row.code}`);
@@ -92,7 +94,11 @@ function convertRow(
   if (per100g === null) {
     return { dropReason: 'missing energy or macronutrient' };
   }
-  const name = cleanText(row.name);
+  const name = cleanText(
+    row.name.length < TRUNCATED_NAME_LENGTH
+      ? row.name
+      : row.name.replace(/,? \S*$/, '…'),
+  );
   if (!/\p{L}.*\p{L}/u.test(name)) {
     return { dropReason: 'name has fewer than two letters' };
   }

@@ -24,6 +24,8 @@ const REWORDINGS: [RegExp, string][] = [
   [/\bdried, (boiled|cooked)\b/g, '$1'],
   [/HOMEMADE/g, 'homemade'],
   [/^Eggs, chicken/g, 'Eggs'],
+  [/^Lamb, rack of/g, 'Rack of lamb'],
+  [/^Lamb, New Zealand(.*)/g, 'Lamb$1, New Zealand'],
 ];
 
 /** Headings followed by a kind, which English puts first: "Curry, beef". */
@@ -44,6 +46,9 @@ export function deriveDisplayName(sourceName: string): DisplayName {
   const [heading = '', ...parts] = rewordedName.split(/, ?/);
   const [qualifier = '', ...remainingParts] = parts;
 
+  if (/^(stir-fried|stuffed) with /.test(qualifier)) {
+    return createDisplayName(`${heading} ${qualifier}`, remainingParts);
+  }
   if (qualifier !== '' && !DESCRIPTION_PATTERN.test(qualifier)) {
     if (MEAT_HEADING_PATTERN.test(heading)) {
       return createDisplayName(`${heading} ${qualifier}`, remainingParts);

@@ -22,6 +22,8 @@ const POPULARITY_BY_FREQUENCY = new Map([
 const POPULARITY_PER_ROW = 0.00001;
 const UNLABELLED_POPULARITY = 0.35;
 const POPULARITY_PER_QUALIFIER = 0.02;
+const COOKED_PATTERN =
+  /baked|barbecued|boiled|braised|casseroled|fried|grilled|microwaved|poached|roasted|steamed|stewed/;
 /** Parts and weighing methods that people rarely log. */
 const RARELY_LOGGED_PATTERN =
   /weighed|, (fat|skin|rind)( only)?(,|$)|, human|undiluted/;
@@ -41,10 +43,11 @@ function createUnlabelledEntry({ food, sourceName }: CofidFood): CatalogEntry {
 
 /** A food "boiled in unsalted water" is not a result for "water". */
 function getKeywords(sourceName: string): string {
-  return sourceName.replace(
+  const keywords = sourceName.replace(
     / in unsalted water|^Eggs, chicken|flesh only|average/g,
     '',
   );
+  return COOKED_PATTERN.test(sourceName) ? `${keywords} cooked` : keywords;
 }
 
 function createLabelledEntry(

@@ -3,6 +3,8 @@ import SearchableMap from 'minisearch/SearchableMap';
 import type { CatalogRecord } from '../catalog';
 import { TERMS_BY_SYNONYM } from './terms';
 
+/** Keeps "ban" from finding sausages through "bangers". */
+const MIN_SYNONYM_PREFIX_LENGTH = 4;
 const TERM_PATTERN = /[^ |]+/g;
 
 /**
@@ -14,6 +16,7 @@ export class FoodIndex {
   private readonly records: CatalogRecord[] = [];
   /** Ascending indexes into `records`, by term. */
   private readonly postings = new Map<string, number[]>();
+  private readonly catalogFrequencies = new Map<string, number>();
   private readonly genericTerms = new Set<string>();
   private readonly termsBySpelling = new SearchableMap<string>();
 
@@ -46,8 +49,24 @@ export class FoodIndex {
     }
   }
 
-  countOccurrences(term: string): number {
-    return this.postings.get(term)?.length ?? 0;
+  hasTerm(term: string): boolean {
+    return this.postings.has(term);
+  }
+
+  /** How often `term` occurs in the whole catalog. */
+  getFrequency(term: string): number {
+    return (
+      this.catalogFrequencies.get(term) ?? this.postings.get(term)?.length ?? 0
+    );
+  }
+
+  /** For an index over part of the catalog, so that it corrects spelling as the whole does. */
+  setFrequency(term: string, frequency: number): void {
+    this.catalogFrequencies.set(term, frequency);
+  }
+
+  listTerms(): string[] {
+    return Array.from(this.postings.keys());
   }
 
   isGenericTerm(term: string): boolean {
@@ -55,7 +74,10 @@ export class FoodIndex {
   }
 
   findTermsByPrefix(prefix: string): string[] {
-    return Array.from(this.termsBySpelling.atPrefix(prefix).values());
+    const terms = Array.from(this.termsBySpelling.atPrefix(prefix).values());
+    return prefix.length < MIN_SYNONYM_PREFIX_LENGTH
+      ? terms.filter(term => term.startsWith(prefix))
+      : terms;
   }
 
   findSimilarTerms(term: string, maxEditDistance: number): string[] {

@@ -17,9 +17,14 @@ export interface CatalogEntry {
   keywords: string;
 }
 
+/** Scoring takes the last term as what the food is, so "Tuna in brine" becomes "brine Tuna". */
+function moveHeadNounLast(name: string): string {
+  return name.replace(/^(.+?) (?:in|with) (.+)$/i, '$2 $1');
+}
+
 /** "Heinz Ketchup" by Heinz gets the same terms as "Ketchup" by Heinz. */
 function extractNameTerms(name: string, brandTerms: string[]): string[] {
-  const terms = extractTerms(name);
+  const terms = extractTerms(moveHeadNounLast(name));
   const termsWithoutBrand = terms.filter(term => !brandTerms.includes(term));
   return termsWithoutBrand.length > 0 ? termsWithoutBrand : terms;
 }

@@ -5,4 +5,5 @@ export { buildOwnFoodIndex } from './ownFoods';
 export * from './parseFoodQuery';
 export * from './resolveQueryAmount';
 export * from './searchFoods';
+export { MAX_UNKNOWN_TERM_FREQUENCY } from './spelling';
 export { extractTerms, splitWords } from './terms';

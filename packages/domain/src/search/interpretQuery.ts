@@ -19,7 +19,7 @@ const OPTIONAL_TERMS = new Set(
   extractTerms(
     `baked big boiled chopped cold cooked diced fillet free fresh frozen grated
      grilled homemade large leaves little medium mixed normal organic plain range
-     raw regular ripe roast shredded skinless sliced small steamed takeaway whole`,
+     raw regular ripe roast skinless sliced small steamed takeaway whole`,
   ),
 );
 
@@ -28,9 +28,7 @@ function matchExactly(terms: string[]): TermMatches[] {
 }
 
 function areIndexed(index: FoodIndex, terms: string[]): boolean {
-  return (
-    terms.length > 0 && terms.every(term => index.countOccurrences(term) > 0)
-  );
+  return terms.length > 0 && terms.every(term => index.hasTerm(term));
 }
 
 /** Each way to write `word` as two indexed terms: "chickpeas" as "chick pea". */

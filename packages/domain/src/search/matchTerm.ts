@@ -14,7 +14,6 @@ const PREFIX_QUALITY = 0.9;
 /** For a prefix that is also a complete food word: "pea" of "peanut". */
 const AMBIGUOUS_PREFIX_QUALITY = 0.6;
 const MIN_COMPLETE_WORD_LENGTH = 3;
-const CORRECTION_QUALITY = 0.8;
 
 export function matchTerm(
   index: FoodIndex,
@@ -27,8 +26,8 @@ export function matchTerm(
     correctsSpelling &&
     !completions.some(completion => index.isGenericTerm(completion))
   ) {
-    findCorrections(index, term).forEach(correction =>
-      matches.set(correction, CORRECTION_QUALITY),
+    findCorrections(index, term).forEach(([correction, quality]) =>
+      matches.set(correction, quality),
     );
   }
   const isCompleteWord =

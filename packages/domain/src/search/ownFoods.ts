@@ -32,6 +32,16 @@ export function buildOwnFoodIndex(foods: readonly Food[]): OwnFoodIndex {
   };
 }
 
+/** Own foods rank above all others, which "Tea, with milk" should not for "milk". */
+function matchesNameOrBrand(
+  record: CatalogRecord,
+  interpretations: Interpretation[],
+): boolean {
+  const terms = `${record.nameTerms} ${record.brandTerms}`.split(' ');
+  const words = interpretations.flatMap(interpretation => interpretation.words);
+  return terms.some(term => words.some(word => word.has(term)));
+}
+
 /**
  * Spelling corrections come only from `catalogInterpretations`: against a
  * patient's few foods, "beer" would look like a misspelling of "beef".
@@ -45,7 +55,7 @@ export function searchOwnFoods(
     ...interpretQuery(index, text, { correctsSpelling: false }),
     ...catalogInterpretations,
   ].filter(({ omittedWordCount }) => omittedWordCount === 0);
-  return rankRecords(index, interpretations).flatMap(
-    record => foodsByRecord.get(record) ?? [],
-  );
+  return rankRecords(index, interpretations)
+    .filter(({ record }) => matchesNameOrBrand(record, interpretations))
+    .flatMap(({ record }) => foodsByRecord.get(record) ?? []);
 }

@@ -131,7 +131,11 @@ function isPartOfName(amount: QueryAmount, followingText: string): boolean {
 
 function parseAmountBeforeFood(words: string[]): FoodQuery | null {
   const leading = readLeadingAmount(words);
-  if (leading === null || leading.remainingWords.length === 0) {
+  // "150g" alone is an amount that awaits its food, but "ten" may become "tenderloin".
+  if (
+    leading === null ||
+    (leading.remainingWords.length === 0 && !/^\d/.test(words.join('')))
+  ) {
     return null;
   }
   const searchText = leading.remainingWords.join(' ');
@@ -169,8 +173,8 @@ function parseAmountAfterFood(words: string[]): FoodQuery | null {
 export function parseFoodQuery(query: string): FoodQuery {
   const words = splitQuery(query);
   return (
-    parseAmountAfterFood(words) ??
-    parseAmountBeforeFood(words) ?? {
+    parseAmountBeforeFood(words) ??
+    parseAmountAfterFood(words) ?? {
       searchText: words.join(' '),
       amount: null,
     }

@@ -3,6 +3,11 @@ import type { FoodIndex } from './FoodIndex';
 import type { Interpretation } from './interpretQuery';
 import { scoreRecord } from './scoreRecord';
 
+export interface ScoredRecord {
+  record: CatalogRecord;
+  score: number;
+}
+
 /** Bounds the scoring work for a query that matches thousands of foods. */
 const CANDIDATE_LIMIT = 200;
 
@@ -25,7 +30,7 @@ function findCandidates(
 export function rankRecords(
   index: FoodIndex,
   interpretations: Interpretation[],
-): CatalogRecord[] {
+): ScoredRecord[] {
   const scores = new Map<CatalogRecord, number>();
   for (const interpretation of interpretations) {
     for (const record of findCandidates(index, interpretation)) {
@@ -33,7 +38,7 @@ export function rankRecords(
       scores.set(record, Math.max(score, scores.get(record) ?? score));
     }
   }
-  return Array.from(scores, ([record, score]) => ({ record, score }))
-    .sort((first, second) => second.score - first.score)
-    .map(({ record }) => record);
+  return Array.from(scores, ([record, score]) => ({ record, score })).sort(
+    (first, second) => second.score - first.score,
+  );
 }

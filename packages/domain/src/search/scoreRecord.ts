@@ -8,21 +8,36 @@ const WEIGHTS = {
   /** How much of the food's name the query accounts for. */
   nameCoverage: 3,
   /** The last word of a name says what the food is: "milk chocolate" is not milk. */
-  headNoun: 0.75,
-  brandCoverage: 0.75,
+  headNoun: 1.75,
+  brandCoverage: 1,
   popularity: 3,
   generic: 1.25,
   alias: -0.2,
   omittedWord: -1.75,
 };
 const KEYWORD_QUALITY = 0.7;
+const FINAL_BRAND_SCORE = 0.5;
+const REORDERED_HEAD_NOUN_SCORE = 0.35;
 
 function getBestQuality(word: TermMatches, terms: string[]): number {
   return terms.reduce((best, term) => Math.max(best, word.get(term) ?? 0), 0);
 }
 
-function isMatched(words: TermMatches[], term: string): boolean {
-  return words.some(word => word.has(term));
+/**
+ * Highest if the query also ends with `headNoun`. A query that ends with the
+ * brand names no noun, so it suits any of the brand's products.
+ */
+function scoreHeadNoun(
+  words: TermMatches[],
+  headNoun: string,
+  brandTerms: string[],
+): number {
+  const lastWords = words.slice(-1);
+  return Math.max(
+    calculateCoverage(lastWords, [headNoun]),
+    calculateCoverage(lastWords, brandTerms.slice(-1)) * FINAL_BRAND_SCORE,
+    calculateCoverage(words, [headNoun]) * REORDERED_HEAD_NOUN_SCORE,
+  );
 }
 
 /** The fraction of `terms` matched. One query word accounts for one term at most. */
@@ -56,7 +71,7 @@ export function scoreRecord(
     return (
       (WEIGHTS.queryCoverage * qualitySum) / words.length +
       WEIGHTS.nameCoverage * calculateCoverage(words, nameTerms) +
-      (isMatched(words, headNoun) ? WEIGHTS.headNoun : 0) +
+      WEIGHTS.headNoun * scoreHeadNoun(words, headNoun, brandTerms) +
       (nameIndex > 0 ? WEIGHTS.alias : 0)
     );
   });

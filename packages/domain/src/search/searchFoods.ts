@@ -1,9 +1,10 @@
 import { decodeCatalogFood } from '../catalog';
 import type { Food } from '../nutrition';
+import { listFallbackQueries } from './fallbackQueries';
 import type { FoodIndex } from './FoodIndex';
 import { interpretQuery } from './interpretQuery';
 import { searchOwnFoods, type OwnFoodIndex } from './ownFoods';
-import { rankRecords } from './rankRecords';
+import { rankRecords, type ScoredRecord } from './rankRecords';
 
 export interface FoodGroup {
   /** "more" holds the server's results that no earlier group has. */
@@ -11,8 +12,23 @@ export interface FoodGroup {
   foods: Food[];
 }
 
-const GROUP_LIMITS = { own: 6, generic: 8, branded: 12 };
+const GROUP_LIMITS = { own: 6, generic: 6, branded: 12 };
 const SERVER_RESULT_LIMIT = 50;
+/** A food this far below its group's best would only push the next group down. */
+const MAX_SCORE_GAP = 4;
+const RESULTS_PER_FALLBACK = 3;
+
+function decodeFoods(results: ScoredRecord[], limit: number): Food[] {
+  return results.slice(0, limit).map(({ record }) => decodeCatalogFood(record));
+}
+
+function selectBestFoods(results: ScoredRecord[], limit: number): Food[] {
+  const minScore = (results[0]?.score ?? 0) - MAX_SCORE_GAP;
+  return decodeFoods(
+    results.filter(({ score }) => score >= minScore),
+    limit,
+  );
+}
 
 function removeEmptyGroups(groups: FoodGroup[]): FoodGroup[] {
   return groups.filter(group => group.foods.length > 0);
@@ -33,15 +49,15 @@ export function searchLocalFoods(
   text: string,
 ): FoodGroup[] {
   const interpretations = interpretQuery(catalogIndex, text);
-  const records = rankRecords(catalogIndex, interpretations);
-  const genericFoods = records
-    .filter(record => record.isGeneric)
-    .slice(0, GROUP_LIMITS.generic)
-    .map(decodeCatalogFood);
-  const brandedFoods = records
-    .filter(record => !record.isGeneric)
-    .slice(0, GROUP_LIMITS.branded)
-    .map(decodeCatalogFood);
+  const results = rankRecords(catalogIndex, interpretations);
+  const genericFoods = selectBestFoods(
+    results.filter(({ record }) => record.isGeneric),
+    GROUP_LIMITS.generic,
+  );
+  const brandedFoods = selectBestFoods(
+    results.filter(({ record }) => !record.isGeneric),
+    GROUP_LIMITS.branded,
+  );
 
   // Only the catalog has aliases, so it finds some own foods that ownIndex misses.
   const ownCatalogFoods = [...genericFoods, ...brandedFoods].flatMap(
@@ -64,15 +80,31 @@ export function searchLocalFoods(
     foods: excludeFoods(brandedFoods, ownFoods),
   };
   return removeEmptyGroups(
-    records[0]?.isGeneric ? [own, generic, branded] : [own, branded, generic],
+    results[0]?.record.isGeneric
+      ? [own, generic, branded]
+      : [own, branded, generic],
   );
 }
 
-/** The server's results from the whole catalog, most relevant first. */
+function findFoods(index: FoodIndex, text: string, limit: number): Food[] {
+  return decodeFoods(rankRecords(index, interpretQuery(index, text)), limit);
+}
+
+/**
+ * The server's results, most relevant first. Only the server can tell that the
+ * whole catalog has little for `text`, so only it adds fallback results.
+ */
 export function searchCatalog(index: FoodIndex, text: string): Food[] {
-  return rankRecords(index, interpretQuery(index, text))
-    .slice(0, SERVER_RESULT_LIMIT)
-    .map(decodeCatalogFood);
+  const foods = findFoods(index, text, SERVER_RESULT_LIMIT);
+  for (const fallbackText of listFallbackQueries(text, foods.length)) {
+    foods.push(
+      ...excludeFoods(
+        findFoods(index, fallbackText, RESULTS_PER_FALLBACK),
+        foods,
+      ),
+    );
+  }
+  return foods;
 }
 
 /** Adds `serverFoods` as a last group, so that no row on screen moves. */

@@ -1,14 +1,14 @@
 import type { FoodIndex } from './FoodIndex';
 
-const MIN_LENGTH_FOR_ONE_EDIT = 4;
-const MIN_LENGTH_FOR_TWO_EDITS = 6;
-/**
- * Product names are crowd-sourced and contain misspellings, so an indexed term
- * is still corrected to a similar term that is this many times more frequent.
- */
-const MIN_FREQUENCY_RATIO = 8;
+const MIN_CORRECTED_LENGTH = 3;
+const LONG_TERM_LENGTH = 6;
+/** A term with at most this many occurrences in the whole catalog counts as unknown. */
+export const MAX_UNKNOWN_TERM_FREQUENCY = 3;
 /** A term with more occurrences is taken as correctly spelled. */
-const MAX_MISSPELLING_OCCURRENCES = 80;
+const MAX_MISSPELLING_FREQUENCY = 80;
+const MIN_FREQUENCY_RATIO = { longTerm: 12, shortTerm: 150 };
+const SAME_SOUND_QUALITY = 0.85;
+const TYPO_QUALITY = 0.7;
 
 /** Levenshtein distance counts a swap of adjacent letters as two edits. */
 function listTranspositions(term: string): string[] {
@@ -22,29 +22,86 @@ function listTranspositions(term: string): string[] {
   );
 }
 
-/** The indexed terms that `term` is probably a misspelling of. */
-export function findCorrections(index: FoodIndex, term: string): string[] {
-  const occurrenceCount = index.countOccurrences(term);
-  if (
-    term.length < MIN_LENGTH_FOR_ONE_EDIT ||
-    /^\d/.test(term) ||
-    occurrenceCount > MAX_MISSPELLING_OCCURRENCES ||
-    index.isGenericTerm(term)
-  ) {
-    return [];
-  }
-  const isMoreFrequent = (candidate: string): boolean =>
-    index.countOccurrences(candidate) > occurrenceCount * MIN_FREQUENCY_RATIO;
+/** Equal for spellings that differ only in vowels or doubled letters. */
+function getSoundKey(term: string): string {
+  return term.replace(/[aeiouy]+/g, 'a').replace(/(.)\1/g, '$1');
+}
 
-  const corrections = [
-    ...index.findSimilarTerms(term, 1),
-    ...listTranspositions(term),
-  ].filter(isMoreFrequent);
+function haveSameSound(first: string, second: string): boolean {
+  return getSoundKey(first) === getSoundKey(second);
+}
+
+function findOneEditTerms(index: FoodIndex, term: string): string[] {
+  const transpositions = listTranspositions(term).filter(candidate =>
+    index.hasTerm(candidate),
+  );
+  return [...index.findSimilarTerms(term, 1), ...transpositions];
+}
+
+function correctUnknownTerm(index: FoodIndex, term: string): string[] {
+  const isKnown = (candidate: string): boolean =>
+    index.getFrequency(candidate) > MAX_UNKNOWN_TERM_FREQUENCY ||
+    index.isGenericTerm(candidate);
+  const corrections = findOneEditTerms(index, term).filter(isKnown);
   if (
-    term.length < MIN_LENGTH_FOR_TWO_EDITS ||
+    term.length < LONG_TERM_LENGTH ||
     corrections.some(correction => index.isGenericTerm(correction))
   ) {
     return corrections;
   }
-  return index.findSimilarTerms(term, 2).filter(isMoreFrequent);
+  return index.findSimilarTerms(term, 2).filter(isKnown);
+}
+
+/** Whether `term` is `candidate` with a letter omitted, two swapped, or the same sound. */
+function isTypicalMisspelling(term: string, candidate: string): boolean {
+  return (
+    term[0] === candidate[0] &&
+    (candidate.length === term.length + 1 ||
+      listTranspositions(term).includes(candidate) ||
+      haveSameSound(term, candidate))
+  );
+}
+
+/**
+ * Product names are crowd-sourced, so a common misspelling is in the catalog
+ * too. It shows as being far less frequent than a similar term.
+ */
+function correctKnownTerm(index: FoodIndex, term: string): string[] {
+  const ratio =
+    term.length < LONG_TERM_LENGTH
+      ? MIN_FREQUENCY_RATIO.shortTerm
+      : MIN_FREQUENCY_RATIO.longTerm;
+  const minFrequency = index.getFrequency(term) * ratio;
+  const twoEditTerms =
+    term.length > LONG_TERM_LENGTH ? index.findSimilarTerms(term, 2) : [];
+  return [
+    ...findOneEditTerms(index, term).filter(candidate =>
+      isTypicalMisspelling(term, candidate),
+    ),
+    ...twoEditTerms.filter(candidate => haveSameSound(term, candidate)),
+  ].filter(candidate => index.getFrequency(candidate) >= minFrequency);
+}
+
+/** The indexed terms that `term` may be a misspelling of, each with a quality in 0..1. */
+export function findCorrections(
+  index: FoodIndex,
+  term: string,
+): [string, number][] {
+  const frequency = index.getFrequency(term);
+  if (
+    term.length < MIN_CORRECTED_LENGTH ||
+    /^\d/.test(term) ||
+    frequency > MAX_MISSPELLING_FREQUENCY ||
+    index.isGenericTerm(term)
+  ) {
+    return [];
+  }
+  const corrections =
+    frequency > MAX_UNKNOWN_TERM_FREQUENCY
+      ? correctKnownTerm(index, term)
+      : correctUnknownTerm(index, term);
+  return corrections.map(correction => [
+    correction,
+    haveSameSound(term, correction) ? SAME_SOUND_QUALITY : TYPO_QUALITY,
+  ]);
 }
