@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Integration } from './integrations/signature';
+import type { Mailer } from './mail/mailer';
 import type { MediaStore } from './media/mediaStore';
 import type { PaymentGateway } from './payments/paymentGateway';
 import type { PushSender } from './push/pushSender';
@@ -14,6 +15,7 @@ export interface ServerDependencies {
   firestore: Firestore;
   auth: Auth;
   clock: Clock;
+  mailer: Mailer;
   mediaStore: MediaStore;
   /** A function, because a secret is readable only during a request. */
   getSigningSecret(integration: Integration): string;

@@ -1,8 +1,9 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { defineSecret } from 'firebase-functions/params';
+import { defineSecret, defineString } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions';
+import { SmtpMailer } from './mail/SmtpMailer';
 import { FirestoreMediaStore } from './media/FirestoreMediaStore';
 
 const app = initializeApp();
@@ -13,18 +14,26 @@ const signingSecrets = {
   carrier: defineSecret('CARRIER_SIGNING_SECRET'),
 };
 
+const smtpUrl = defineSecret('SMTP_URL');
+const mailFromAddress = defineString('MAIL_FROM_ADDRESS');
+
 // The runtime discovers functions as properties of the CommonJS exports.
 module.exports = createFunctions(
   {
     firestore,
     auth: getAuth(app),
     clock: { getNowMs: Date.now },
+    mailer: new SmtpMailer(() => ({
+      url: smtpUrl.value(),
+      fromAddress: mailFromAddress.value(),
+    })),
     mediaStore: new FirestoreMediaStore(firestore),
     getSigningSecret: integration => signingSecrets[integration].value(),
     paymentGateway: null,
     pushSender: null,
   },
   {
+    requestSignInCode: { secrets: [smtpUrl] },
     registerPatient: { secrets: [signingSecrets.website] },
     handleCarrierWebhook: { secrets: [signingSecrets.carrier] },
   },

@@ -1,3 +1,4 @@
+import { accountDeletionModule } from './accountDeletion/accountDeletionModule';
 import type { FunctionModule } from './core/functionModule';
 import { foodsModule } from './foods/foodsModule';
 import { integrationsModule } from './integrations/integrationsModule';
@@ -6,8 +7,10 @@ import { ordersModule } from './orders/ordersModule';
 import { paymentsModule } from './payments/paymentsModule';
 import { productsModule } from './products/productsModule';
 import { pushModule } from './push/pushModule';
+import { signInModule } from './signIn/signInModule';
 
 export const FUNCTION_MODULES: FunctionModule[] = [
+  accountDeletionModule,
   foodsModule,
   integrationsModule,
   messagesModule,
@@ -15,4 +18,5 @@ export const FUNCTION_MODULES: FunctionModule[] = [
   paymentsModule,
   productsModule,
   pushModule,
+  signInModule,
 ];

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import type { RootStackParamList } from './routes';
 import { STACK_SCREEN_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
@@ -10,6 +11,7 @@ export function RootNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

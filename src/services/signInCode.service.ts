@@ -1,7 +1,6 @@
 import {
   requestSignInCodeCallable,
   verifySignInCodeCallable,
-  type CodeRequestResult,
 } from '@sorrel/domain';
 import type { FirebaseClient } from '../config/firebaseClient';
 import { AuthError, rethrowAsAuthError } from './authError';
@@ -10,7 +9,7 @@ import { callFunction } from './callable.service';
 export async function requestSignInCode(
   firebase: FirebaseClient,
   email: string,
-): Promise<CodeRequestResult> {
+): Promise<{ status: 'sent' | 'cooldown'; retryAfterMs: number }> {
   const result = await callFunction(firebase, requestSignInCodeCallable, {
     email,
   }).catch(rethrowAsAuthError);

@@ -2,6 +2,7 @@ import { invokeCallable } from '@sorrel/domain';
 import type { CallableDefinition } from '@sorrel/domain';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { getDevSigningSecret } from '../../dev/functions/devSigningSecret';
+import { FakeMailer } from '../../dev/functions/FakeMailer';
 import { FakeMediaStore } from '../../dev/functions/FakeMediaStore';
 import { FakePaymentGateway } from '../../dev/functions/FakePaymentGateway';
 import type { Endpoint } from '../../functions/src/core/endpoint';
@@ -32,6 +33,7 @@ export function createTestServer(
     firestore,
     auth,
     clock: { getNowMs: Date.now },
+    mailer: new FakeMailer(),
     mediaStore: new FakeMediaStore(),
     getSigningSecret: getDevSigningSecret,
     paymentGateway: new FakePaymentGateway(firestore),

@@ -4,6 +4,7 @@ import { BarcodeControl } from './BarcodeControl';
 import { BiometricsControl } from './BiometricsControl';
 import { ClockControl } from './ClockControl';
 import { HealthControl } from './HealthControl';
+import { InboxControl } from './InboxControl';
 import { LifecycleControl } from './LifecycleControl';
 import { NetworkControl } from './NetworkControl';
 import { PermissionsControl } from './PermissionsControl';
@@ -14,6 +15,7 @@ import { ThemeControl } from './ThemeControl';
 /** The cards beside the phone frame, in display order. */
 export const CONTROLS: ComponentType<Preview>[] = [
   TestLoginsControl,
+  InboxControl,
   NetworkControl,
   ThemeControl,
   LifecycleControl,

@@ -5,6 +5,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { appendAuditEvent, WEBSITE_ACTOR } from '../core/auditLog';
 import { getAccounts, getStaff } from '../core/collections';
+import { findAuthUser } from '../core/findAuthUser';
 import { parseRequest } from '../core/parseRequest';
 import type { ServerDependencies } from '../dependencies';
 import { writeEligibility } from '../orders/eligibility';
@@ -26,7 +27,11 @@ export async function registerPatient(
   const { uid } = registration;
   const email = await readUserEmail(auth, uid);
   if ((await getStaff(firestore).doc(uid).get()).exists) {
-    throw new CallableError('forbidden', 'uid belongs to a staff member', 'uid');
+    throw new CallableError(
+      'forbidden',
+      'uid belongs to a staff member',
+      'uid',
+    );
   }
   const order = await firestore.runTransaction(async transaction => {
     const account = await transaction.get(getAccounts(firestore).doc(uid));
@@ -38,16 +43,22 @@ export async function registerPatient(
 }
 
 async function readUserEmail(auth: Auth, uid: string): Promise<string> {
-  const { users } = await auth.getUsers([{ uid }]);
-  const email = users[0]?.email;
+  const email = (await findAuthUser(auth, { uid }))?.email;
   if (email === undefined) {
-    throw new CallableError('not_found', 'uid is not an Auth user with an email', 'uid');
+    throw new CallableError(
+      'not_found',
+      'uid is not an Auth user with an email',
+      'uid',
+    );
   }
   return email;
 }
 
 /** A different paymentId is refused: ignoring it would lose a paid order. */
-async function readRegisteredOrder(firestore: Firestore, { uid, firstOrder }: Registration): Promise<Order> {
+async function readRegisteredOrder(
+  firestore: Firestore,
+  { uid, firstOrder }: Registration,
+): Promise<Order> {
   const { docs } = await getOrders(firestore)
     .where('userId', '==', uid)
     .where('paymentId', '==', firstOrder.paymentId)
@@ -55,7 +66,11 @@ async function readRegisteredOrder(firestore: Firestore, { uid, firstOrder }: Re
     .get();
   const order = docs[0]?.data();
   if (order === undefined) {
-    throw new CallableError('already_registered', 'uid is registered with a different paymentId', 'uid');
+    throw new CallableError(
+      'already_registered',
+      'uid is registered with a different paymentId',
+      'uid',
+    );
   }
   return order;
 }
@@ -69,12 +84,18 @@ async function insertPatient(
   const { firestore, clock } = dependencies;
   const { uid, address, firstOrder, ...personalDetails } = registration;
   const { treatmentSku } = firstOrder;
-  const snapshot = await transaction.get(getProducts(firestore).doc(treatmentSku));
+  const snapshot = await transaction.get(
+    getProducts(firestore).doc(treatmentSku),
+  );
   const product = requireProduct(snapshot.data(), treatmentSku, 'treatment');
   const reference = await reserveOrderReference(firestore, transaction);
   const createdAt = clock.getNowMs();
   const addressId = randomUUID();
-  const order = buildFirstOrder(registration, product, { reference, addressId, createdAt });
+  const order = buildFirstOrder(registration, product, {
+    reference,
+    addressId,
+    createdAt,
+  });
 
   writePatientRecords(
     firestore,

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type {
   CollectionReference,
   DocumentReference,
@@ -6,6 +5,7 @@ import type {
 } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { getTypedCollection } from '../core/collections';
+import { hashText } from '../core/hashText';
 
 const MAX_TOKENS_PER_USER = 10;
 
@@ -25,8 +25,7 @@ function getPushTokenReference(
   firestore: Firestore,
   token: string,
 ): DocumentReference<PushToken> {
-  const tokenHash = createHash('sha256').update(token).digest('hex');
-  return getPushTokens(firestore).doc(tokenHash);
+  return getPushTokens(firestore).doc(hashText(token));
 }
 
 /** Returns the user's tokens, most recently registered first. */

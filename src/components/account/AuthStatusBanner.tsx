@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { AUTH_ERROR_TEXTS } from '../../constants/authErrorTexts';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getAuthErrorReason } from '../../services/authError';
 import { Banner } from '../Banner';
 import { OfflineBanner } from '../OfflineBanner';
-import { AUTH_ERROR_TEXTS } from './authErrorTexts';
 
 interface AuthStatusBannerProps {
   error: Error | null;

@@ -7,6 +7,7 @@ export const REFUSAL_CODES = {
   unauthenticated: 'unauthenticated',
   forbidden: 'permission-denied',
   account_inactive: 'permission-denied',
+  reauthentication_required: 'permission-denied',
   not_found: 'not-found',
   rate_limited: 'resource-exhausted',
 

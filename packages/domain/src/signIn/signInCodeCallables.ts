@@ -4,11 +4,14 @@ import { defineCallable } from '../callables';
 import { emailInputSchema, emailSchema } from './credentials';
 import { signInCodeSchema } from './signInCode';
 
-const codeRequestResultSchema = v.object({
-  status: v.picklist(['sent', 'cooldown', 'daily_limit']),
-  /** The time until the address can be sent another code. */
-  retryAfterMs: v.number(),
-});
+const codeRequestResultSchema = v.variant('status', [
+  v.object({
+    status: v.picklist(['sent', 'cooldown']),
+    /** The time until the address can be sent another code. */
+    retryAfterMs: v.number(),
+  }),
+  v.object({ status: v.literal('daily_limit') }),
+]);
 export type CodeRequestResult = v.InferOutput<typeof codeRequestResultSchema>;
 
 /**

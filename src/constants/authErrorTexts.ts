@@ -1,5 +1,5 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@sorrel/domain';
-import type { AuthErrorReason } from '../../services/authError';
+import type { AuthErrorReason } from '../services/authError';
 
 interface AuthErrorText {
   title: string;

@@ -1,0 +1,10 @@
+export interface Email {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  /** Rejects unless the mail server accepted `email`. */
+  send(email: Email): Promise<void>;
+}
