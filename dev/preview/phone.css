@@ -36,6 +36,11 @@ body {
   outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+#phone-screen textarea {
+  field-sizing: content;
+}
+
 /* The blend mode keeps the bars legible on both light and dark screens. */
 .status-bar,
 .home-indicator {

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { MessageFeedProvider } from '../context/MessageFeedContext';
 import { QueryProvider } from '../context/QueryProvider';
 import { useSession } from '../context/SessionContext';
 import { SyncProvider } from '../context/SyncContext';
+import { useNotificationTaps } from '../hooks/notifications/useNotificationTaps';
 import { navigationRef } from '../navigation/navigationRef';
 import { NavigationRoot } from '../navigation/NavigationRoot';
 import { RootNavigator } from '../navigation/RootNavigator';
@@ -9,12 +11,15 @@ import { RootNavigator } from '../navigation/RootNavigator';
 /** Mounts everything that belongs to one account. Signing out unmounts it all. */
 export function SignedInApp(): ReactNode {
   const { userId, email, name } = useSession();
+  useNotificationTaps({ isHeld: false });
   return (
     <QueryProvider>
       <SyncProvider userId={userId} email={email} displayName={name}>
-        <NavigationRoot ref={navigationRef}>
-          <RootNavigator />
-        </NavigationRoot>
+        <MessageFeedProvider userId={userId}>
+          <NavigationRoot ref={navigationRef}>
+            <RootNavigator />
+          </NavigationRoot>
+        </MessageFeedProvider>
       </SyncProvider>
     </QueryProvider>
   );

@@ -16,6 +16,8 @@ interface TextLinkProps extends LabeledAction {
   /** "link" when the press leaves the app. */
   role?: 'button' | 'link';
   accessibilityLabel?: string;
+  /** For a link that has the color of the text around it. */
+  isUnderlined?: boolean;
 }
 
 /** A text control with a full-size touch target that occupies one text line. */
@@ -26,6 +28,7 @@ export function TextLink({
   color = 'primary',
   role = 'button',
   accessibilityLabel = label,
+  isUnderlined = false,
 }: TextLinkProps): ReactNode {
   return (
     <Touchable
@@ -35,7 +38,12 @@ export function TextLink({
       onPress={() => onPress()}
       style={styles.link}
     >
-      <AppText variant={variant} weight="bold" color={color}>
+      <AppText
+        variant={variant}
+        weight="bold"
+        color={color}
+        style={isUnderlined && styles.underlined}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -49,4 +57,5 @@ const styles = StyleSheet.create({
     paddingVertical: 13,
     alignItems: 'center',
   },
+  underlined: { textDecorationLine: 'underline' },
 });

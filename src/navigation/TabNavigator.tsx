@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useUnreadReplyCount } from '../hooks/messages/useUnreadReplyCount';
+import { MessagesNavigator } from './MessagesNavigator';
 import type { TabParamList } from './routes';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
 import { TabScreenLayout } from './TabScreenLayout';
@@ -9,6 +11,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   const tabBarOptions = useTabBarOptions();
+  const unreadCount = useUnreadReplyCount();
   return (
     <Tab.Navigator
       screenOptions={tabBarOptions}
@@ -20,6 +23,17 @@ export function TabNavigator(): ReactNode {
         name="TodayTab"
         component={TodayNavigator}
         options={createTabOptions('Today', 'silverware-fork-knife')}
+      />
+      <Tab.Screen
+        name="MessagesTab"
+        component={MessagesNavigator}
+        options={{
+          ...createTabOptions('Messages', 'message-text-outline'),
+          ...(unreadCount > 0 && {
+            tabBarBadge: unreadCount,
+            tabBarAccessibilityLabel: `Messages, ${unreadCount} unread`,
+          }),
+        }}
       />
     </Tab.Navigator>
   );

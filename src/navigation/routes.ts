@@ -6,20 +6,32 @@ export type SignInStackParamList = {
   SignIn: undefined;
   SignInCode: { email: string; delivery: CodeDelivery };
   ResetPassword: { email: string };
+  MedicalHelp: undefined;
 };
 
 export type TodayStackParamList = {
   Today: undefined;
 };
 
+export type OrdersStackParamList = {
+  Orders: undefined;
+};
+
+export type MessagesStackParamList = {
+  Messages: undefined;
+};
+
 export type TabParamList = {
   TodayTab: NavigatorScreenParams<TodayStackParamList> | undefined;
+  OrdersTab: NavigatorScreenParams<OrdersStackParamList> | undefined;
+  MessagesTab: NavigatorScreenParams<MessagesStackParamList> | undefined;
 };
 
 /** The screens that cover the tab bar. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   DeleteAccount: undefined;
+  MedicalHelp: undefined;
 };
 
 export type SignInScreenProps<Name extends keyof SignInStackParamList> =

@@ -1,17 +1,9 @@
 import { useServices } from '../../context/ServicesContext';
-import { useShowToast } from '../../context/ToastContext';
+import { useOpenLink } from '../useOpenLink';
 
 export function useOpenWebsite(): () => void {
-  const { config, linkOpener } = useServices();
-  const showToast = useShowToast();
-  return () => {
-    linkOpener
-      .openUrl(config.websiteUrl)
-      .catch(() =>
-        showToast({
-          message: `We couldn't open your browser. Visit ${config.websiteUrl}`,
-          isError: true,
-        }),
-      );
-  };
+  const { websiteUrl } = useServices().config;
+  const openLink = useOpenLink();
+  return () =>
+    openLink(websiteUrl, `We couldn't open your browser. Visit ${websiteUrl}`);
 }

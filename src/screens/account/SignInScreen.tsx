@@ -86,6 +86,11 @@ export function SignInScreen({
         />
         <WebsiteLink />
       </Column>
+      <TextLink
+        variant="caption"
+        label="Get medical help"
+        onPress={() => navigation.navigate('MedicalHelp')}
+      />
     </SignInLayout>
   );
 }

@@ -33,7 +33,7 @@ function createHistory(
   messages: Message[],
   overrides: Partial<MessageHistory> = {},
 ): MessageHistory {
-  return { ...EMPTY_MESSAGE_HISTORY, messages, ...overrides };
+  return { ...EMPTY_MESSAGE_HISTORY, hasLoaded: true, messages, ...overrides };
 }
 
 describe('getLiveQueryStartMs', () => {
@@ -69,6 +69,16 @@ describe('mergeLatestMessages', () => {
     );
 
     expect(merged).toEqual(createHistory(createMessages(1, 12)));
+  });
+
+  it('removes the returned messages from outgoingIds', () => {
+    const history = createHistory([], {
+      outgoingIds: ['message-1', 'message-2'],
+    });
+
+    expect(
+      mergeLatestMessages(history, createMessages(1, 1)).outgoingIds,
+    ).toEqual(['message-2']);
   });
 
   it('restarts paging when the result does not overlap the cache', () => {

@@ -12,6 +12,10 @@ export const messageHistorySchema = v.object({
   /** Delivered messages without gaps, oldest first. `sentAt` is server time. */
   messages: v.array(messageSchema),
   hasOlderMessages: v.boolean(),
+  /** False until the first result of the live query. */
+  hasLoaded: v.boolean(),
+  /** Messages written on this phone that the live query has not returned. */
+  outgoingIds: v.array(v.string()),
   /** `sentAt` of the newest message that this phone has displayed. */
   displayedUntil: v.number(),
 });
@@ -20,6 +24,8 @@ export type MessageHistory = v.InferOutput<typeof messageHistorySchema>;
 export const EMPTY_MESSAGE_HISTORY: MessageHistory = {
   messages: [],
   hasOlderMessages: false,
+  hasLoaded: false,
+  outgoingIds: [],
   displayedUntil: 0,
 };
 
@@ -33,21 +39,38 @@ export function mergeLatestMessages(
   history: MessageHistory,
   latestMessages: Message[],
 ): MessageHistory {
+  const outgoingIds = history.outgoingIds.filter(
+    id => !latestMessages.some(message => message.id === id),
+  );
+  const loadedHistory = { ...history, hasLoaded: true, outgoingIds };
   const overlapIndex = history.messages.findIndex(
     message => message.id === latestMessages[0]?.id,
   );
   if (overlapIndex === -1) {
-    // Messages may be missing between the two lists, so paging starts again.
-    const hasOlderMessages =
-      history.hasOlderMessages ||
-      history.messages.length > 0 ||
-      latestMessages.length === MESSAGE_PAGE_SIZE;
-    return { ...history, messages: latestMessages, hasOlderMessages };
+    return restartHistory(loadedHistory, latestMessages);
   }
   const earlierMessages = history.messages
     .slice(0, overlapIndex)
     .map(message => inferReadState(message, latestMessages));
-  return { ...history, messages: [...earlierMessages, ...latestMessages] };
+  return {
+    ...loadedHistory,
+    messages: [...earlierMessages, ...latestMessages],
+  };
+}
+
+/** Drops the cached messages, because others may lie between the two lists. */
+function restartHistory(
+  history: MessageHistory,
+  latestMessages: Message[],
+): MessageHistory {
+  const isFullPage = latestMessages.length === MESSAGE_PAGE_SIZE;
+  return {
+    ...history,
+    messages: latestMessages,
+    hasOlderMessages:
+      isFullPage || history.hasOlderMessages || history.messages.length > 0,
+    outgoingIds: isFullPage ? [] : history.outgoingIds,
+  };
 }
 
 /** Each side reads a thread up to its end, never a later message alone. */

@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useMessageFeed } from '../../context/MessageFeedContext';
+import { useIsAppActive } from '../useIsAppActive';
+import { useUnreadReplyCount } from './useUnreadReplyCount';
+
+/** Marks replies as read while the calling screen is in front of the patient. */
+export function useMarkRepliesRead(): void {
+  const feed = useMessageFeed();
+  const unreadCount = useUnreadReplyCount();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  useEffect(() => {
+    if (isFocused && isAppActive && unreadCount > 0) {
+      feed.markMessagesDisplayed();
+    }
+  }, [feed, isFocused, isAppActive, unreadCount]);
+}
