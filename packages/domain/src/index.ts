@@ -5,6 +5,7 @@ export * from './barcodes';
 export * from './calendar';
 export * from './callables';
 export * from './catalog';
+export * from './diary';
 export * from './messages';
 export * from './notifications';
 export * from './nutrition';

@@ -1,13 +1,11 @@
+import {
+  createGramsAmount,
+  createPortionAmount,
+  type FoodAmount,
+} from '../diary';
 import type { Food, Portion } from '../nutrition';
-import type { FoodEntry } from '../records';
 import { roundDecimal } from '../text';
 import type { QueryAmount } from './parseFoodQuery';
-
-/** The fields of a FoodEntry that say how much was eaten. */
-export type ResolvedAmount = Pick<
-  FoodEntry,
-  'quantityType' | 'quantity' | 'portionLabel' | 'grams'
->;
 
 /** In "10 grapes" the count is of grapes, not of these. */
 const BULK_LABEL_PATTERN = /\b(handful|serving)$/;
@@ -84,24 +82,13 @@ function findPortion(
 export function resolveQueryAmount(
   amount: QueryAmount,
   food: Food,
-): ResolvedAmount | null {
+): FoodAmount | null {
   if (amount.kind === 'weight') {
-    return {
-      quantityType: 'grams',
-      quantity: amount.grams,
-      portionLabel: null,
-      grams: amount.grams,
-    };
+    return createGramsAmount(amount.grams);
   }
   const portion = findPortion(food, amount.count, amount.portionWords);
   if (portion === undefined) {
     return null;
   }
-  const quantity = roundDecimal(amount.count, 2);
-  return {
-    quantityType: 'portion',
-    quantity,
-    portionLabel: portion.label,
-    grams: roundDecimal(quantity * portion.grams, 1),
-  };
+  return createPortionAmount(portion, roundDecimal(amount.count, 2));
 }
