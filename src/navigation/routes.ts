@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FoodEntry, MealSlot, MeasuredFood } from '@sorrel/domain';
 import type { CodeDelivery } from '../hooks/account/useCodeRequest';
+import type { CustomFoodFormOptions } from '../hooks/diary/useCustomFoodForm';
 
 export type SignInStackParamList = {
   SignIn: undefined;
@@ -30,6 +32,11 @@ export type TabParamList = {
 /** The screens that cover the tab bar. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AddFood: MealSlot;
+  Scan: MealSlot;
+  Portion: MealSlot & MeasuredFood;
+  EditEntry: { entry: FoodEntry };
+  CustomFood: MealSlot & CustomFoodFormOptions;
   DeleteAccount: undefined;
   MedicalHelp: undefined;
 };

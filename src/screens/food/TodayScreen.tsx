@@ -1,15 +1,77 @@
-import { formatLongDate } from '@sorrel/domain';
+import { listSlotEntries, MEALS, sumEntries } from '@sorrel/domain';
 import type { ReactNode } from 'react';
-import { AppText } from '../../components/AppText';
+import { StyleSheet, View } from 'react-native';
+import { DailyTotalsCard } from '../../components/diary/DailyTotalsCard';
+import { MealCard } from '../../components/diary/MealCard';
+import {
+  RAISED_BUTTON_CLEARANCE,
+  RaisedAddButton,
+} from '../../components/diary/RaisedAddButton';
+import { TodayHeader } from '../../components/diary/TodayHeader';
+import { WeekStrip } from '../../components/diary/WeekStrip';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { TabHeader } from '../../components/TabHeader';
+import { Skeleton } from '../../components/Skeleton';
+import { SyncStatusBanner } from '../../components/SyncStatusBanner';
+import { RADII } from '../../constants/layout';
+import { useSelectedDate } from '../../hooks/diary/useSelectedDate';
+import { useFoodEntries } from '../../hooks/sync/useFoodEntries';
+import { useProfile } from '../../hooks/sync/useProfile';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useToday';
 
 export function TodayScreen(): ReactNode {
   const today = useToday();
+  const isOnline = useIsOnline();
+  const [date, selectDate] = useSelectedDate(today);
+  const { profile } = useProfile();
+  const { records: entries, isLoading, hasPulled } = useFoodEntries(date, date);
+  const isAwaitingHistory = isOnline && !hasPulled && entries.length === 0;
+  const dateSelection = { today, selectedDate: date, onSelectDate: selectDate };
+
   return (
-    <ScrollScreen header={<TabHeader title="Today" />}>
-      <AppText color="textMuted">{formatLongDate(today)}</AppText>
-    </ScrollScreen>
+    <>
+      <ScrollScreen
+        header={
+          <TodayHeader displayName={profile.displayName} {...dateSelection} />
+        }
+      >
+        <WeekStrip {...dateSelection} />
+        <SyncStatusBanner />
+        {isLoading || isAwaitingHistory ? (
+          <>
+            <Skeleton height={186} borderRadius={RADII.largeCard} />
+            <ListSkeleton
+              accessibilityLabel="Loading your diary"
+              rowCount={MEALS.length}
+            />
+          </>
+        ) : (
+          <>
+            <DailyTotalsCard
+              date={date}
+              today={today}
+              totals={sumEntries(entries)}
+              targets={profile.targets}
+            />
+            {MEALS.map(meal => (
+              <MealCard
+                key={meal}
+                date={date}
+                meal={meal}
+                today={today}
+                entries={listSlotEntries(entries, { date, meal })}
+              />
+            ))}
+          </>
+        )}
+        <View style={styles.clearance} />
+      </ScrollScreen>
+      <RaisedAddButton date={date} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  clearance: { height: RAISED_BUTTON_CLEARANCE },
+});

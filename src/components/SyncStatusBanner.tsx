@@ -1,0 +1,44 @@
+import { formatCount } from '@sorrel/domain';
+import type { ReactNode } from 'react';
+import { useSyncStatus } from '../hooks/sync/useSyncStatus';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { Banner } from './Banner';
+import { OfflineBanner } from './OfflineBanner';
+
+function getOfflineMessage(
+  pendingCount: number,
+  isAwaitingFirstPull: boolean,
+): string {
+  if (pendingCount > 0) {
+    return `${formatCount(pendingCount, 'change')} will sync later.`;
+  }
+  return isAwaitingFirstPull
+    ? "Your history will appear when you're back online."
+    : 'You can carry on. Everything will sync later.';
+}
+
+/** Renders nothing while the phone is online and no change has been refused. */
+export function SyncStatusBanner(): ReactNode {
+  const isOnline = useIsOnline();
+  const { pendingCount, refusedCount, isAwaitingFirstPull, retrySync } =
+    useSyncStatus();
+  if (!isOnline) {
+    return (
+      <OfflineBanner
+        message={getOfflineMessage(pendingCount, isAwaitingFirstPull)}
+      />
+    );
+  }
+  if (refusedCount === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-alert-outline"
+      title={`We couldn't sync ${formatCount(refusedCount, 'change')}`}
+      message="Nothing is lost, and we'll keep trying."
+      action={{ label: 'Retry', onPress: retrySync }}
+    />
+  );
+}

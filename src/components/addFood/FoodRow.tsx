@@ -1,0 +1,86 @@
+import { formatFoodSummary, formatShortAmount } from '@sorrel/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/layout';
+import type { FoodListRow } from '../../hooks/diary/foodListRows';
+import type { QuickAdd } from '../../hooks/diary/useQuickAdd';
+import { AppText } from '../AppText';
+import { Column } from '../Column';
+import { Icon } from '../Icon';
+import { IconDisc } from '../IconDisc';
+import { Row } from '../Row';
+import { Touchable } from '../Touchable';
+import { getFoodIcon } from './foodIcons';
+
+interface FoodRowProps {
+  row: FoodListRow;
+  quickAdd: QuickAdd;
+  onOpen: (row: FoodListRow) => void;
+}
+
+export function FoodRow({ row, quickAdd, onOpen }: FoodRowProps): ReactNode {
+  const { food, amount } = row;
+  const summary = formatFoodSummary(food);
+  const amountText = formatShortAmount(amount, food.unit);
+  const addedEntry = quickAdd.findAddedEntry(row);
+  return (
+    <Row gap="xs" align="stretch">
+      <Touchable
+        feedback="fade"
+        aria-label={`${food.name}, ${summary}`}
+        onPress={() => onOpen(row)}
+        style={styles.details}
+      >
+        <IconDisc icon={getFoodIcon(row)} />
+        <Column isFlexible>
+          <AppText variant="label">{food.name}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {summary}
+          </AppText>
+        </Column>
+        {!row.canQuickAdd && <Icon name="chevron-right" color="textMuted" />}
+      </Touchable>
+      {row.canQuickAdd && (
+        <Touchable
+          aria-label={`${addedEntry ? 'Remove' : 'Add'} ${food.name}, ${amountText}`}
+          onPress={() =>
+            addedEntry ? quickAdd.undoEntry(addedEntry) : quickAdd.addFood(row)
+          }
+          style={styles.addButton}
+        >
+          <Icon
+            name={addedEntry ? 'check-circle' : 'plus-circle-outline'}
+            size={27}
+          />
+          <AppText
+            variant="caption"
+            color="textMuted"
+            align="center"
+            style={styles.amount}
+          >
+            {amountText}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  addButton: {
+    width: '22%',
+    minWidth: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: -SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  amount: { fontSize: 12, lineHeight: 15 },
+});

@@ -1,0 +1,40 @@
+import { useDeferredValue, useMemo } from 'react';
+import { useFoodSearch, type FoodSearch } from '../foods/useFoodSearch';
+import {
+  buildFoodListRows,
+  listOwnFoodSections,
+  type FoodListRow,
+} from './foodListRows';
+import { useOwnFoods } from './useOwnFoods';
+
+export interface FoodList extends Pick<
+  FoodSearch,
+  'status' | 'searchText' | 'retrySearch'
+> {
+  rows: FoodListRow[];
+}
+
+/** Returns the results for query, or the patient's own foods while it is empty. */
+export function useFoodList(query: string): FoodList {
+  const ownFoods = useOwnFoods();
+  const { groups, amount, status, searchText, retrySearch } = useFoodSearch(
+    useDeferredValue(query),
+    ownFoods.allFoods,
+  );
+  const isIdle = status === 'idle';
+  const rows = useMemo(
+    () =>
+      buildFoodListRows(
+        isIdle ? listOwnFoodSections(ownFoods) : groups,
+        amount,
+        ownFoods.recentFoods,
+      ),
+    [isIdle, ownFoods, groups, amount],
+  );
+  return {
+    rows,
+    status: ownFoods.isLoading ? 'searching' : status,
+    searchText,
+    retrySearch,
+  };
+}

@@ -1,0 +1,25 @@
+import { useCallback, useEffect, useState } from 'react';
+import type { Permission, PermissionStatus } from '../platform/permission';
+import { useIsAppActive } from './useIsAppActive';
+
+interface PermissionState {
+  /** null until the OS has answered. */
+  status: PermissionStatus | null;
+  requestPermission: () => Promise<void>;
+}
+
+/** Reads the status again on resume, since it can change in the OS settings. */
+export function usePermission(permission: Permission): PermissionState {
+  const isAppActive = useIsAppActive();
+  const [status, setStatus] = useState<PermissionStatus | null>(null);
+  useEffect(() => {
+    if (isAppActive) {
+      permission.getStatus().then(setStatus);
+    }
+  }, [permission, isAppActive]);
+  const requestPermission = useCallback(
+    () => permission.request().then(setStatus),
+    [permission],
+  );
+  return { status, requestPermission };
+}

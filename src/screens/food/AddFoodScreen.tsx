@@ -1,0 +1,71 @@
+import { capitalizeFirstLetter, formatShortDate } from '@sorrel/domain';
+import { useRef, useState, type ReactNode } from 'react';
+import { AddedFoodFooter } from '../../components/addFood/AddedFoodFooter';
+import { FoodListView } from '../../components/addFood/FoodListView';
+import {
+  FoodSearchBar,
+  type FoodSearchBarHandle,
+} from '../../components/addFood/FoodSearchBar';
+import { MealMenu } from '../../components/addFood/MealMenu';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useFoodList } from '../../hooks/diary/useFoodList';
+import { useQuickAdd } from '../../hooks/diary/useQuickAdd';
+import { useToday } from '../../hooks/useToday';
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function AddFoodScreen({
+  navigation,
+  route,
+}: RootScreenProps<'AddFood'>): ReactNode {
+  const slot = route.params;
+  const today = useToday();
+  const searchBarRef = useRef<FoodSearchBarHandle>(null);
+  const [query, setQuery] = useState('');
+  const list = useFoodList(query);
+  const quickAdd = useQuickAdd(slot, () => searchBarRef.current?.selectQuery());
+  const lastEntry = quickAdd.addedEntries.at(-1);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={
+          slot.date === today
+            ? 'Add food'
+            : `Add to ${formatShortDate(slot.date, today)}`
+        }
+      >
+        <MealMenu
+          meal={slot.meal}
+          onChange={meal => navigation.setParams({ meal })}
+        />
+      </ScreenHeader>
+      <FoodSearchBar
+        ref={searchBarRef}
+        query={query}
+        onChangeQuery={setQuery}
+        onScan={() => navigation.navigate('Scan', slot)}
+      />
+      <FoodListView
+        list={list}
+        quickAdd={quickAdd}
+        onOpenRow={({ food, amount }) =>
+          navigation.navigate('Portion', { ...slot, food, amount })
+        }
+        onCreateFood={() =>
+          navigation.navigate('CustomFood', {
+            ...slot,
+            name: capitalizeFirstLetter(list.searchText),
+          })
+        }
+      />
+      {lastEntry && (
+        <AddedFoodFooter
+          entry={lastEntry}
+          onUndo={() => quickAdd.undoEntry(lastEntry)}
+          onDone={navigation.popToTop}
+        />
+      )}
+    </Screen>
+  );
+}

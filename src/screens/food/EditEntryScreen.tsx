@@ -1,0 +1,72 @@
+import { createFoodEntry, getMeasuredFood } from '@sorrel/domain';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { FavoriteButton } from '../../components/portion/FavoriteButton';
+import { PortionFields } from '../../components/portion/PortionFields';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { useDiaryWriter } from '../../hooks/diary/useDiaryWriter';
+import { usePortionForm } from '../../hooks/diary/usePortionForm';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function EditEntryScreen({
+  navigation,
+  route,
+}: RootScreenProps<'EditEntry'>): ReactNode {
+  const { entry } = route.params;
+  const food = entry.foodSnapshot;
+  const form = usePortionForm(getMeasuredFood(entry), entry.meal);
+  const { saveEntries, deleteEntryWithUndo } = useDiaryWriter();
+  const runSingleFlight = useSingleFlight();
+
+  async function saveChanges(): Promise<void> {
+    const amount = form.submitAmount();
+    if (amount === null) {
+      return;
+    }
+    const editedEntry = createFoodEntry(
+      { food, amount },
+      { ...entry, meal: form.meal },
+    );
+    if (await saveEntries([editedEntry])) {
+      navigation.goBack();
+    }
+  }
+
+  async function deleteEntry(): Promise<void> {
+    if (await deleteEntryWithUndo(entry)) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader title="Edit entry">
+          <FavoriteButton food={food} />
+          <IconButton
+            icon="trash-can-outline"
+            iconColor="danger"
+            accessibilityLabel="Delete entry"
+            onPress={() => runSingleFlight(deleteEntry)}
+          />
+        </ScreenHeader>
+      }
+      footer={
+        <Button
+          label="Save changes"
+          onPress={() => runSingleFlight(saveChanges)}
+        />
+      }
+    >
+      <PortionFields
+        food={food}
+        form={form}
+        date={entry.date}
+        entryId={entry.id}
+      />
+    </ScrollScreen>
+  );
+}
