@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore } from 'zustand/vanilla';
 import { version as appVersion } from '../../app.json';
 import { createFirebaseClient } from '../../src/config/firebaseClient';
 import { signInWithPassword } from '../../src/services/auth.service';
@@ -8,8 +9,13 @@ import {
   getEmulatorHosts,
 } from '../emulatorProject';
 import type { FakeAppearance } from '../fakes/FakeAppearance';
+import type { FakePushService } from '../fakes/FakePushService';
 import { createPersistentFakePlatform } from '../fakes/persistentFakePlatform';
-import { inferPorts } from '../ports';
+import { inferPorts, type Ports } from '../ports';
+import {
+  subscribeToFakePushes,
+  type FakeNotification,
+} from '../push/subscribeToFakePushes';
 import { runWithAppClosed } from './components/RestartableApp';
 import { simulateNetwork } from './networkSimulation';
 import type { Preview } from './preview';
@@ -29,12 +35,31 @@ export async function createPreview(): Promise<Preview> {
   return {
     platform,
     ports,
+    notificationStore: await collectPushes(platform.pushService, ports),
     services: { ...platform, firebase, config },
     signInAs: credentials =>
       runWithAppClosed(async () =>
         saveSession(platform, await signInWithPassword(firebase, credentials)),
       ),
   };
+}
+
+async function collectPushes(
+  pushService: FakePushService,
+  ports: Ports,
+): Promise<Preview['notificationStore']> {
+  const store = createStore<{ notifications: FakeNotification[] }>(() => ({
+    notifications: [],
+  }));
+  await subscribeToFakePushes(
+    pushService,
+    getEmulatorHosts(ports),
+    notification =>
+      store.setState(({ notifications }) => ({
+        notifications: [notification, ...notifications],
+      })),
+  );
+  return store;
 }
 
 function followBrowserColorScheme(appearance: FakeAppearance): void {

@@ -1,6 +1,8 @@
+import type { StoreApi } from 'zustand/vanilla';
 import type { AppServices } from '../../src/config/appServices';
 import type { FakePlatform } from '../fakes/fakePlatform';
 import type { Ports } from '../ports';
+import type { FakeNotification } from '../push/subscribeToFakePushes';
 
 export interface Credentials {
   email: string;
@@ -12,6 +14,8 @@ export interface Preview {
   platform: FakePlatform;
   ports: Ports;
   services: AppServices;
+  /** The pushes that have not been tapped, newest first. */
+  notificationStore: StoreApi<{ notifications: FakeNotification[] }>;
   /** Replaces the session without going through the sign-in screen. */
   signInAs(credentials: Credentials): Promise<void>;
 }

@@ -8,6 +8,7 @@ import { InboxControl } from './InboxControl';
 import { LifecycleControl } from './LifecycleControl';
 import { NetworkControl } from './NetworkControl';
 import { PermissionsControl } from './PermissionsControl';
+import { PushControl } from './PushControl';
 import { RemindersControl } from './RemindersControl';
 import { TestLoginsControl } from './TestLoginsControl';
 import { ThemeControl } from './ThemeControl';
@@ -16,6 +17,7 @@ import { ThemeControl } from './ThemeControl';
 export const CONTROLS: ComponentType<Preview>[] = [
   TestLoginsControl,
   InboxControl,
+  PushControl,
   NetworkControl,
   ThemeControl,
   LifecycleControl,

@@ -42,6 +42,15 @@ export async function setOnline(page: Page, isOnline: boolean): Promise<void> {
   );
 }
 
+/** Sets the phone's clock to an ISO 8601 instant and keeps it running. */
+export async function setClock(page: Page, instant: string): Promise<void> {
+  const fakes = await getFakePlatform(page);
+  await fakes.evaluate(
+    ({ clock }, nowMs) => clock.runFromMs(nowMs),
+    Date.parse(instant),
+  );
+}
+
 function waitForPreview(page: Page): Promise<JSHandle<Preview>> {
   return page.waitForFunction(() => window.sorrelPreview);
 }
