@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { MessageFeedProvider } from '../context/MessageFeedContext';
+import { OrdersProvider } from '../context/OrdersContext';
 import { QueryProvider } from '../context/QueryProvider';
 import { useSession } from '../context/SessionContext';
 import { SyncProvider } from '../context/SyncContext';
@@ -7,6 +8,7 @@ import { useNotificationTaps } from '../hooks/notifications/useNotificationTaps'
 import { navigationRef } from '../navigation/navigationRef';
 import { NavigationRoot } from '../navigation/NavigationRoot';
 import { RootNavigator } from '../navigation/RootNavigator';
+import { OrderEffects } from './OrderEffects';
 
 /** Mounts everything that belongs to one account. Signing out unmounts it all. */
 export function SignedInApp(): ReactNode {
@@ -16,9 +18,12 @@ export function SignedInApp(): ReactNode {
     <QueryProvider>
       <SyncProvider userId={userId} email={email} displayName={name}>
         <MessageFeedProvider userId={userId}>
-          <NavigationRoot ref={navigationRef}>
-            <RootNavigator />
-          </NavigationRoot>
+          <OrdersProvider>
+            <OrderEffects />
+            <NavigationRoot ref={navigationRef}>
+              <RootNavigator />
+            </NavigationRoot>
+          </OrdersProvider>
         </MessageFeedProvider>
       </SyncProvider>
     </QueryProvider>

@@ -1,4 +1,4 @@
-import { FUNCTIONS_REGION } from '@sorrel/domain';
+import { FUNCTIONS_REGION, getFunctionsBaseUrl } from '@sorrel/domain';
 import {
   initializeApp,
   type FirebaseApp,
@@ -27,6 +27,8 @@ export interface FirebaseClient {
   auth: Auth;
   firestore: Firestore;
   functions: Functions;
+  /** The URL under which the HTTP functions are served. */
+  functionsBaseUrl: string;
 }
 
 export interface EmulatorHosts {
@@ -50,6 +52,11 @@ export function createFirebaseClient(
     }),
     firestore: getFirestore(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
+    functionsBaseUrl: getFunctionsBaseUrl(
+      options.projectId ?? '',
+      emulatorHosts &&
+        `http://${emulatorHosts.host}:${emulatorHosts.functionsPort}`,
+    ),
   };
   if (emulatorHosts !== null) {
     connectEmulators(client, emulatorHosts);

@@ -1,12 +1,21 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { AddressesScreen } from '../screens/addresses/AddressesScreen';
+import { AddressFormScreen } from '../screens/addresses/AddressFormScreen';
+import { CheckInScreen } from '../screens/checkout/CheckInScreen';
+import { CheckoutAddressScreen } from '../screens/checkout/CheckoutAddressScreen';
+import { CheckoutPaymentScreen } from '../screens/checkout/CheckoutPaymentScreen';
+import { OrderPlacedScreen } from '../screens/checkout/OrderPlacedScreen';
 import { AddFoodScreen } from '../screens/food/AddFoodScreen';
 import { CustomFoodScreen } from '../screens/food/CustomFoodScreen';
 import { EditEntryScreen } from '../screens/food/EditEntryScreen';
 import { PortionScreen } from '../screens/food/PortionScreen';
 import { ScanScreen } from '../screens/food/ScanScreen';
-import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { MedicalHelpScreen } from '../screens/help/MedicalHelpScreen';
+import { BasketScreen } from '../screens/shop/BasketScreen';
+import { ProductScreen } from '../screens/shop/ProductScreen';
+import { SupplementsScreen } from '../screens/shop/SupplementsScreen';
 import type { RootStackParamList } from './routes';
 import { STACK_SCREEN_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
@@ -22,6 +31,15 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="Portion" component={PortionScreen} />
       <Stack.Screen name="EditEntry" component={EditEntryScreen} />
       <Stack.Screen name="CustomFood" component={CustomFoodScreen} />
+      <Stack.Screen name="Supplements" component={SupplementsScreen} />
+      <Stack.Screen name="Product" component={ProductScreen} />
+      <Stack.Screen name="Basket" component={BasketScreen} />
+      <Stack.Screen name="CheckIn" component={CheckInScreen} />
+      <Stack.Screen name="CheckoutAddress" component={CheckoutAddressScreen} />
+      <Stack.Screen name="CheckoutPayment" component={CheckoutPaymentScreen} />
+      <Stack.Screen name="OrderPlaced" component={OrderPlacedScreen} />
+      <Stack.Screen name="Addresses" component={AddressesScreen} />
+      <Stack.Screen name="AddressForm" component={AddressFormScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="MedicalHelp" component={MedicalHelpScreen} />
     </Stack.Navigator>

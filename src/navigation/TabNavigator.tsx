@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useUnreadReplyCount } from '../hooks/messages/useUnreadReplyCount';
 import { MessagesNavigator } from './MessagesNavigator';
+import { OrdersNavigator } from './OrdersNavigator';
 import type { TabParamList } from './routes';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
 import { TabScreenLayout } from './TabScreenLayout';
@@ -23,6 +24,11 @@ export function TabNavigator(): ReactNode {
         name="TodayTab"
         component={TodayNavigator}
         options={createTabOptions('Today', 'silverware-fork-knife')}
+      />
+      <Tab.Screen
+        name="OrdersTab"
+        component={OrdersNavigator}
+        options={createTabOptions('Orders', 'package-variant-closed')}
       />
       <Tab.Screen
         name="MessagesTab"

@@ -1,7 +1,17 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { FoodEntry, MealSlot, MeasuredFood } from '@sorrel/domain';
+import type {
+  Address,
+  FoodEntry,
+  MealSlot,
+  MeasuredFood,
+  Order,
+} from '@sorrel/domain';
 import type { CodeDelivery } from '../hooks/account/useCodeRequest';
+import type { Checkout } from '../hooks/checkout/useStartCheckout';
 import type { CustomFoodFormOptions } from '../hooks/diary/useCustomFoodForm';
 
 export type SignInStackParamList = {
@@ -17,6 +27,8 @@ export type TodayStackParamList = {
 
 export type OrdersStackParamList = {
   Orders: undefined;
+  PastOrders: undefined;
+  OrderDetails: { orderId: string };
 };
 
 export type MessagesStackParamList = {
@@ -29,6 +41,12 @@ export type TabParamList = {
   MessagesTab: NavigatorScreenParams<MessagesStackParamList> | undefined;
 };
 
+interface CheckoutStepParams {
+  checkout: Checkout;
+  /** The step was opened from the payment step, and returns to it. */
+  isEditing?: boolean;
+}
+
 /** The screens that cover the tab bar. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -37,6 +55,15 @@ export type RootStackParamList = {
   Portion: MealSlot & MeasuredFood;
   EditEntry: { entry: FoodEntry };
   CustomFood: MealSlot & CustomFoodFormOptions;
+  Supplements: undefined;
+  Product: { sku: string };
+  Basket: undefined;
+  CheckIn: CheckoutStepParams & { focusedField?: string };
+  CheckoutAddress: CheckoutStepParams;
+  CheckoutPayment: { checkout: Checkout };
+  OrderPlaced: { order: Order };
+  Addresses: undefined;
+  AddressForm: { address: Address | null; focusedField?: string };
   DeleteAccount: undefined;
   MedicalHelp: undefined;
 };
@@ -46,6 +73,12 @@ export type SignInScreenProps<Name extends keyof SignInStackParamList> =
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;
+
+export type OrdersScreenProps<Name extends keyof OrdersStackParamList> =
+  CompositeScreenProps<
+    NativeStackScreenProps<OrdersStackParamList, Name>,
+    RootScreenProps<'Tabs'>
+  >;
 
 // React Navigation's documented way to type useNavigation().
 declare global {

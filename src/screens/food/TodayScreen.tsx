@@ -10,6 +10,7 @@ import {
 import { TodayHeader } from '../../components/diary/TodayHeader';
 import { WeekStrip } from '../../components/diary/WeekStrip';
 import { ListSkeleton } from '../../components/ListSkeleton';
+import { TodayOrderCard } from '../../components/orders/TodayOrderCard';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Skeleton } from '../../components/Skeleton';
 import { SyncStatusBanner } from '../../components/SyncStatusBanner';
@@ -54,6 +55,7 @@ export function TodayScreen(): ReactNode {
               totals={sumEntries(entries)}
               targets={profile.targets}
             />
+            {date === today && <TodayOrderCard />}
             {MEALS.map(meal => (
               <MealCard
                 key={meal}

@@ -1,0 +1,97 @@
+import { countDaysBetween, formatLongDate, getUkDate } from '@sorrel/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { v4 as generateUuid } from 'uuid';
+import { useStartCheckout } from '../../hooks/checkout/useStartCheckout';
+import { useReorderStatus } from '../../hooks/orders/useReorderStatus';
+import { useNowMs } from '../../hooks/useNowMs';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Column } from '../Column';
+import { Pill } from '../Pill';
+import { Row } from '../Row';
+import { OrderOpensReminder } from './OrderOpensReminder';
+
+export function NextOrderCard(): ReactNode {
+  const { opensOn, restriction, unpaidOrder, canReorder } = useReorderStatus();
+  const { startCheckout, resumeCheckout } = useStartCheckout();
+  const ukToday = getUkDate(useNowMs());
+  const futureOpenDate = restriction?.reason === 'not_open' ? opensOn : null;
+
+  function getHeadline(): string {
+    if (futureOpenDate !== null) {
+      return formatLongDate(futureOpenDate, ukToday);
+    }
+    if (restriction?.reason === 'no_date') {
+      return 'No date yet';
+    }
+    return canReorder ? 'Ready when you are' : 'After this one';
+  }
+
+  function getExplanation(): string {
+    if (!canReorder) {
+      return restriction?.message ?? "We're confirming your payment.";
+    }
+    return unpaidOrder === null
+      ? 'It takes about two minutes.'
+      : 'Pick up where you left off.';
+  }
+
+  function startReorder(): void {
+    if (unpaidOrder === null) {
+      startCheckout({ orderId: generateUuid(), kind: 'treatment', items: [] });
+    } else {
+      resumeCheckout(unpaidOrder);
+    }
+  }
+
+  return (
+    <Card variant="inverse">
+      <Row canWrap justify="space-between">
+        <Column style={styles.heading}>
+          <AppText variant="caption" color="onInverseSurfaceMuted">
+            {futureOpenDate === null ? 'Your next order' : 'Next order opens'}
+          </AppText>
+          <AppText role="heading" variant="subheading" color="onInverseSurface">
+            {getHeadline()}
+          </AppText>
+        </Column>
+        {futureOpenDate !== null && (
+          <Pill
+            label={formatCountdown(countDaysBetween(ukToday, futureOpenDate))}
+          />
+        )}
+        {canReorder && <Pill label="Open now" />}
+      </Row>
+      <Row canWrap>
+        <View style={styles.explanation}>
+          {futureOpenDate === null ? (
+            <AppText variant="caption" color="onInverseSurfaceMuted">
+              {getExplanation()}
+            </AppText>
+          ) : (
+            <OrderOpensReminder />
+          )}
+        </View>
+        <Button
+          variant="inverse"
+          size="small"
+          label="Reorder"
+          icon={canReorder ? 'refresh' : 'lock-outline'}
+          isDisabled={!canReorder}
+          onPress={startReorder}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function formatCountdown(dayCount: number): string {
+  return dayCount === 1 ? 'Tomorrow' : `In ${dayCount} days`;
+}
+
+const styles = StyleSheet.create({
+  heading: { flexShrink: 1 },
+  explanation: { flexGrow: 1, flexBasis: 110 },
+});

@@ -1,0 +1,36 @@
+import {
+  calculateTotalPence,
+  formatPrice,
+  type OrderItem,
+} from '@sorrel/domain';
+import type { ReactNode } from 'react';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
+import { Row } from '../Row';
+
+export function OrderTotalCard({ items }: { items: OrderItem[] }): ReactNode {
+  return (
+    <Card>
+      {items.map(({ sku, name, qty, pricePence }) => (
+        <Row key={sku} align="flex-start">
+          <AppText isFlexible>{qty === 1 ? name : `${name} × ${qty}`}</AppText>
+          <AppText>{formatPrice(qty * pricePence)}</AppText>
+        </Row>
+      ))}
+      <Row>
+        <AppText isFlexible>Tracked delivery</AppText>
+        <AppText>Free</AppText>
+      </Row>
+      <Divider isDashed color="neutralSurface" />
+      <Row>
+        <AppText isFlexible variant="subheading">
+          Total
+        </AppText>
+        <AppText variant="subheading">
+          {formatPrice(calculateTotalPence(items))}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+import { basketSchema, orderOverviewSchema } from '@sorrel/domain';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  type ReactNode,
+} from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AppServices } from '../config/appServices';
+import { logFailure } from '../helpers/logFailure';
+import { subscribeToOrderOverview } from '../services/order.service';
+import { BasketStore } from '../storage/BasketStore';
+import {
+  EMPTY_CHECKOUT_DRAFT,
+  type CheckoutDraft,
+} from '../storage/checkoutDraft';
+import { createValueStore } from '../storage/valueStore';
+import { OrderFeed } from '../sync/OrderFeed';
+import { useServices } from './ServicesContext';
+import { useUserId } from './SessionContext';
+
+interface OrderStores {
+  orderFeed: OrderFeed;
+  basketStore: BasketStore;
+  draftStore: StoreApi<CheckoutDraft>;
+}
+
+const OrdersContext = createContext<OrderStores | null>(null);
+
+function createOrderStores(
+  { firebase, keyValueStorage }: AppServices,
+  userId: string,
+): OrderStores {
+  return {
+    orderFeed: new OrderFeed(
+      (onOverview, onError) =>
+        subscribeToOrderOverview(
+          firebase.firestore,
+          userId,
+          onOverview,
+          onError,
+        ),
+      createValueStore(keyValueStorage, userId, {
+        name: 'orderOverview',
+        schema: orderOverviewSchema,
+      }),
+    ),
+    basketStore: new BasketStore(
+      createValueStore(keyValueStorage, userId, {
+        name: 'basket',
+        schema: basketSchema,
+      }),
+    ),
+    draftStore: createStore(() => EMPTY_CHECKOUT_DRAFT),
+  };
+}
+
+/** Follows the signed-in patient's orders, and holds the basket and checkout input. */
+export function OrdersProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const services = useServices();
+  const userId = useUserId();
+  const stores = useMemo(
+    () => createOrderStores(services, userId),
+    [services, userId],
+  );
+
+  useEffect(() => {
+    const { orderFeed, basketStore } = stores;
+    basketStore
+      .restoreBasket()
+      .catch(error => logFailure('restoreBasket', error));
+    void orderFeed.restoreCache();
+    orderFeed.startListener();
+    return () => orderFeed.stopListener();
+  }, [stores]);
+
+  return <OrdersContext value={stores}>{children}</OrdersContext>;
+}
+
+export function useOrderStores(): OrderStores {
+  const stores = useContext(OrdersContext);
+  if (stores === null) {
+    throw new Error('useOrderStores requires an OrdersProvider ancestor');
+  }
+  return stores;
+}

@@ -1,0 +1,32 @@
+import type { Address } from '@sorrel/domain';
+import { useStore } from 'zustand';
+import { useOrderStores } from '../../context/OrdersContext';
+import { useOrderOverview } from '../orders/useOrderOverview';
+import { useRecords } from '../sync/useRecords';
+import { useIsOnline } from '../useIsOnline';
+
+interface SavedAddresses {
+  addresses: readonly Address[];
+  isLoading: boolean;
+  /** The patient's choice, otherwise the address that was used last. */
+  selectedAddress: Address | null;
+  selectAddress: (addressId: string) => void;
+}
+
+export function useAddresses(): SavedAddresses {
+  const { records: addresses, isLoading, hasPulled } = useRecords('addresses');
+  const isOnline = useIsOnline();
+  const { orders } = useOrderOverview();
+  const { draftStore } = useOrderStores();
+  const selectedId = useStore(draftStore, draft => draft.addressId);
+  return {
+    addresses,
+    isLoading: isLoading || (isOnline && !hasPulled && addresses.length === 0),
+    selectedAddress:
+      addresses.find(({ id }) => id === selectedId) ??
+      addresses.find(({ id }) => id === orders[0]?.addressId) ??
+      addresses[0] ??
+      null,
+    selectAddress: addressId => draftStore.setState({ addressId }),
+  };
+}
