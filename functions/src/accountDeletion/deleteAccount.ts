@@ -8,7 +8,7 @@ import { eraseAccount } from './eraseAccount';
 const MAX_AUTH_AGE_MS = 5 * MINUTE_MS;
 
 export async function deleteAccount(context: PublicContext): Promise<null> {
-  const { firestore } = context;
+  const { firestore, clock } = context;
   const { uid, authTimeMs } = requireCaller(context.caller);
   const snapshot = await getAccounts(firestore).doc(uid).get();
   const account = snapshot.data();
@@ -22,7 +22,10 @@ export async function deleteAccount(context: PublicContext): Promise<null> {
   if (account.status === 'active') {
     // auth_time and readTime both come from Firebase's own clock.
     requireRecentAuthentication(snapshot.readTime.toMillis() - authTimeMs);
-    await snapshot.ref.update({ status: 'deleting' });
+    await snapshot.ref.update({
+      status: 'deleting',
+      deletionStartedAt: clock.getNowMs(),
+    });
   }
   await eraseAccount(context, account);
   return null;

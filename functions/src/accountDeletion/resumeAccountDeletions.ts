@@ -13,20 +13,16 @@ export async function resumeAccountDeletions(
   dependencies: ServerDependencies,
 ): Promise<void> {
   const { firestore, clock } = dependencies;
-  const latestStartMs = clock.getNowMs() - MIN_DELETION_AGE_MS;
-  await forEachPage(
-    getAccounts(firestore).where('status', '==', 'deleting'),
-    async documents => {
-      for (const document of documents) {
-        if (document.updateTime.toMillis() <= latestStartMs) {
-          await eraseAccount(dependencies, document.data()).catch(error =>
-            logger.error(
-              `eraseAccount failed for userId ${document.id}`,
-              error,
-            ),
-          );
-        }
-      }
-    },
+  const stalledAccounts = getAccounts(firestore).where(
+    'deletionStartedAt',
+    '<=',
+    clock.getNowMs() - MIN_DELETION_AGE_MS,
   );
+  await forEachPage(stalledAccounts, async documents => {
+    for (const document of documents) {
+      await eraseAccount(dependencies, document.data()).catch(error =>
+        logger.error(`eraseAccount failed for userId ${document.id}`, error),
+      );
+    }
+  });
 }

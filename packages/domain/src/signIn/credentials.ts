@@ -3,8 +3,16 @@ import * as yup from 'yup';
 const MAX_EMAIL_LENGTH = 254;
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like alex@example.com';
 
+/** Keyboards curl apostrophes, and copied text can carry invisible marks. */
+function cleanTypedAddress(value: unknown): unknown {
+  return typeof value === 'string'
+    ? value.replace(/[‘’]/g, "'").replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
+    : value;
+}
+
 export const emailSchema = yup
   .string()
+  .transform(cleanTypedAddress)
   .trim()
   .lowercase()
   .required('Enter your email address')
