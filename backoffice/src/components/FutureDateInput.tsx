@@ -20,6 +20,7 @@ export function FutureDateInput(props: DatePickerInputProps): ReactElement {
       maxLevel="year"
       weekendDays={[]}
       hideOutsideDates
+      popoverProps={{ shadow: 'md' }}
       ariaLabels={CALENDAR_LABELS}
       rightSection={<Icon path={mdiCalendarBlankOutline} />}
       rightSectionPointerEvents="none"

@@ -1,4 +1,4 @@
-import { Badge } from '@mantine/core';
+import { Badge, Stack, Text } from '@mantine/core';
 import { HOUR_MS } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { formatWaitTime } from '../helpers/formats';
@@ -15,7 +15,14 @@ export function WaitBadge({
   isOverdue = false,
 }: WaitBadgeProps): ReactElement {
   if (isOverdue) {
-    return <Badge color="red">{formatWaitTime(waitMs)} · Overdue</Badge>;
+    return (
+      <Stack gap={0} align="flex-end" miw="max-content">
+        <Badge color="red">{formatWaitTime(waitMs)}</Badge>
+        <Text fz="xs" fw={600} c="var(--mantine-color-error)">
+          Overdue
+        </Text>
+      </Stack>
+    );
   }
   return (
     <Badge color={waitMs >= LONG_WAIT_MS ? 'yellow' : 'gray'}>

@@ -43,7 +43,9 @@ export function useIdleTimeout(): IdleTimeout {
       }
     }
 
-    recordActivity();
+    if (readLastActivityMs() === null) {
+      recordActivity();
+    }
     checkTimeout();
     const intervalId = setInterval(checkTimeout, CHECK_INTERVAL_MS);
     const listeners = new AbortController();

@@ -15,7 +15,6 @@ export function useQueueCounts(): QueueCounts | null {
     queryKey: QUEUE_COUNTS_QUERY_KEY,
     queryFn: () => fetchQueueCounts(firestore, clock.getNowMs()),
     refetchInterval: POLL_INTERVAL_MS,
-    staleTime: POLL_INTERVAL_MS,
   });
   return data ?? null;
 }

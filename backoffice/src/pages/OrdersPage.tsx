@@ -9,25 +9,17 @@ import {
 } from '@mantine/core';
 import { mdiPackageVariantClosed } from '@mdi/js';
 import {
-  formatPrice,
-  ORDER_KIND_LABELS,
   ORDER_STATUS_LABELS,
   ORDER_STATUSES,
   PAYMENT_STATUS_LABELS,
-  type Order,
 } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { PageBody, PageFrame } from '../components/layout/PageFrame';
-import { DataTable, type Column } from '../components/list/DataTable';
 import { PagedContent } from '../components/list/PagedContent';
-import { OrderStatusBadge } from '../components/orders/OrderStatusBadge';
+import { OrderTable } from '../components/orders/OrderTable';
 import { SearchField } from '../components/SearchField';
 import { StateMessage } from '../components/StateMessage';
-import {
-  formatQueueCount,
-  formatTimestamp,
-  getPatientName,
-} from '../helpers/formats';
+import { formatQueueCount } from '../helpers/formats';
 import { useListState } from '../hooks/useListState';
 import { useOrders } from '../hooks/useOrders';
 import { useQueueCounts } from '../hooks/useQueueCounts';
@@ -40,48 +32,6 @@ const FILTER_OPTIONS: { value: OrderFilter; label: string }[] = [
     label: ORDER_STATUS_LABELS[status],
   })),
   { value: 'refund_failed', label: PAYMENT_STATUS_LABELS.refund_failed },
-];
-
-const COLUMNS: Column<Order>[] = [
-  { header: 'Order', width: '12%', renderCell: order => order.reference },
-  { header: 'Patient', renderCell: getPatientName },
-  {
-    header: 'Kind',
-    width: '14%',
-    renderCell: order => ORDER_KIND_LABELS[order.kind],
-  },
-  {
-    header: 'Placed',
-    width: '16%',
-    renderCell: order => formatTimestamp(order.createdAt),
-  },
-  {
-    header: 'Status',
-    width: 160,
-    renderCell: order => <OrderStatusBadge status={order.status} />,
-  },
-  {
-    header: 'Payment',
-    width: '13%',
-    renderCell: ({ paymentStatus }) => (
-      <Text
-        inherit
-        c={
-          paymentStatus === 'refund_failed'
-            ? 'var(--mantine-color-error)'
-            : undefined
-        }
-      >
-        {PAYMENT_STATUS_LABELS[paymentStatus]}
-      </Text>
-    ),
-  },
-  {
-    header: 'Total',
-    width: 90,
-    align: 'right',
-    renderCell: order => formatPrice(order.totalPence),
-  },
 ];
 
 export function OrdersPage(): ReactElement {
@@ -153,15 +103,7 @@ export function OrdersPage(): ReactElement {
               />
             }
           >
-            {orders => (
-              <DataTable
-                label="Orders"
-                columns={COLUMNS}
-                rows={orders}
-                getRowId={order => order.id}
-                basePath="/orders"
-              />
-            )}
+            {orders => <OrderTable orders={orders} />}
           </PagedContent>
         </Card>
       </PageBody>

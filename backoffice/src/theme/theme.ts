@@ -16,7 +16,7 @@ const FONT_FAMILY = 'Literata, Georgia, serif';
 const resolveVariantColors: VariantColorsResolver = input => {
   const colors = defaultVariantColorsResolver(input);
   return input.variant === 'filled'
-    ? { ...colors, color: 'var(--color-on-filled)' }
+    ? { ...colors, color: 'var(--mantine-primary-color-contrast)' }
     : colors;
 };
 
@@ -105,7 +105,10 @@ export const theme = createTheme({
     InputWrapper: InputWrapper.extend({
       styles: {
         label: { marginBottom: 4, fontWeight: 600 },
-        description: { fontSize: 'var(--mantine-font-size-xs)' },
+        description: {
+          marginBottom: 6,
+          fontSize: 'var(--mantine-font-size-xs)',
+        },
         error: { fontSize: 'var(--mantine-font-size-xs)' },
       },
     }),

@@ -65,7 +65,7 @@ export function DeliveryCard({ order }: { order: Order }): ReactElement | null {
         opened={isDialogOpen}
         onClose={dialog.close}
         title={`Correct tracking for ${order.reference}`}
-        size={560}
+        size={620}
       >
         <TrackingForm
           order={order}

@@ -1,4 +1,10 @@
-import { Box, Text, UnstyledButton, VisuallyHidden } from '@mantine/core';
+import {
+  Badge,
+  Box,
+  Text,
+  UnstyledButton,
+  VisuallyHidden,
+} from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiKeyboardOutline, mdiLogout } from '@mdi/js';
 import { capitalizeFirstLetter } from '@sorrel/domain';
@@ -13,6 +19,35 @@ import { Icon } from '../Icon';
 import { SECTIONS } from './sections';
 import { ShortcutsDialog } from './ShortcutsDialog';
 import classes from './Sidebar.module.css';
+
+interface SectionCountProps {
+  count: number;
+  isFailure: boolean;
+}
+
+function SectionCount({ count, isFailure }: SectionCountProps): ReactElement {
+  if (isFailure) {
+    return (
+      <Badge
+        color="yellow"
+        size="md"
+        px="xs"
+        ml="auto"
+        mr={-6}
+        title="Failed refunds"
+      >
+        {formatQueueCount(count)}
+        <VisuallyHidden> with a failed refund</VisuallyHidden>
+      </Badge>
+    );
+  }
+  return (
+    <Text span fz="xs" ml="auto">
+      {formatQueueCount(count)}
+      <VisuallyHidden> waiting</VisuallyHidden>
+    </Text>
+  );
+}
 
 export function Sidebar(): ReactElement {
   const { staffMember, endSession } = useSession();
@@ -42,10 +77,10 @@ export function Sidebar(): ReactElement {
             <Icon path={iconPath} />
             {label}
             {count > 0 && (
-              <Text span fz="xs" ml="auto">
-                {formatQueueCount(count)}
-                <VisuallyHidden> waiting</VisuallyHidden>
-              </Text>
+              <SectionCount
+                count={count}
+                isFailure={countKey === 'failedRefunds'}
+              />
             )}
           </NavLink>
         );

@@ -41,7 +41,7 @@ function MessageBubbles({
     <Fragment key={message.id}>
       {dayLabels[index] !== dayLabels[index - 1] && (
         <Divider
-          role="none"
+          aria-label={dayLabels[index]}
           label={dayLabels[index]}
           color="var(--color-border)"
         />

@@ -23,13 +23,23 @@ interface OrderFrameProps {
   children: ReactNode;
 }
 
-function describeOrder({ reference, kind, totalPence, paidAt }: Order): string {
+function describeOrder({
+  reference,
+  kind,
+  items,
+  totalPence,
+  paidAt,
+}: Order): string {
+  const contents =
+    kind === 'treatment'
+      ? items.map(item => item.name).join(', ')
+      : ORDER_KIND_LABELS[kind];
   const price = formatPrice(totalPence);
   const payment =
     paidAt === null
       ? `${price} not paid`
       : `paid ${price} on ${formatUkDateTime(paidAt)}`;
-  return `Order ${reference} · ${ORDER_KIND_LABELS[kind]} · ${payment}`;
+  return `Order ${reference} · ${contents} · ${payment}`;
 }
 
 /** An order's header, notices and the actions that its status allows. */

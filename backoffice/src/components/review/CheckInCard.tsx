@@ -1,4 +1,4 @@
-import { Box, Card, Table, Text, Title } from '@mantine/core';
+import { Box, Card, Table, Title } from '@mantine/core';
 import {
   CHECK_IN_QUESTION_KEYS,
   CHECK_IN_QUESTIONS,
