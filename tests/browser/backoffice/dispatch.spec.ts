@@ -1,0 +1,53 @@
+import { readServerOrder } from '../../support/testOrders';
+import { expect, test } from '../support/fixtures';
+import { getButton, getCard, getField, openNewOrder } from './support/actions';
+
+test('dispatches with a normalized tracking number', async ({ page }) => {
+  const order = await openNewOrder(page, '/dispatch', 'approved');
+
+  await getField(page, 'Tracking number').fill('rb 1234 5678 5gb');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText(`${order.reference} dispatched`)).toBeVisible();
+  expect(await readServerOrder(order.id)).toMatchObject({
+    status: 'dispatched',
+    carrier: 'royal_mail',
+    trackingNumber: 'RB123456785GB',
+  });
+});
+
+test('dispatches with an unknown tracking format only after confirmation', async ({
+  page,
+}) => {
+  const order = await openNewOrder(page, '/orders', 'approved');
+
+  await getField(page, 'Tracking number').fill('ABC12345');
+  await getButton(page, 'Dispatch').click();
+  await expect(page.getByRole('alert')).toContainText(
+    "doesn't look like a number from Royal Mail",
+  );
+  expect((await readServerOrder(order.id)).status).toBe('approved');
+  await getButton(page, 'Use it anyway').click();
+
+  await expect(getCard(page, 'Delivery')).toContainText('ABC12345');
+});
+
+test('corrects the carrier and tracking number', async ({ page }) => {
+  await openNewOrder(page, '/dispatch', 'dispatched');
+
+  await getButton(page, 'Correct tracking').click();
+  await page.getByLabel('Carrier').selectOption('DPD');
+  await getField(page, 'Tracking number').fill('1550 1234 5678 90');
+  await getButton(page, 'Save').click();
+
+  await expect(getCard(page, 'History')).toContainText('DPD 15501234567890');
+});
+
+test('marks an order delivered', async ({ page }) => {
+  await openNewOrder(page, '/dispatch', 'dispatched');
+
+  await getButton(page, 'Mark delivered').click();
+  await getButton(page, 'Yes, it has arrived').click();
+
+  await expect(page.getByText(/^Delivered on/)).toBeVisible();
+});

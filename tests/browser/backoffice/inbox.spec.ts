@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+import { MINUTE_MS } from '@sorrel/domain';
+import {
+  createTestMessage,
+  listServerMessages,
+} from '../../support/testMessages';
+import { createTestPatient } from '../../support/testUsers';
+import { expect, test } from '../support/fixtures';
+import {
+  getButton,
+  getField,
+  openAsStaff,
+  openNewOrder,
+} from './support/actions';
+
+/** Returns the patient's uid. */
+async function openUnansweredThread(
+  page: Page,
+  body = 'Hello',
+): Promise<string> {
+  const { uid } = await createTestPatient();
+  await createTestMessage(uid, { body, sentAt: Date.now() - MINUTE_MS });
+  await openAsStaff(page, 'assistant', `/messages/${uid}`);
+  await expect(getButton(page, 'No reply needed')).toBeVisible();
+  return uid;
+}
+
+test('marks a thread read when it is opened', async ({ page }) => {
+  const userId = await openUnansweredThread(page);
+
+  await expect
+    .poll(() => listServerMessages(userId))
+    .toMatchObject([{ readAt: expect.any(Number) }]);
+});
+
+test('shows markup as typed', async ({ page }) => {
+  await openUnansweredThread(page, '<b>hi</b>');
+
+  await expect(page.getByRole('log')).toContainText('<b>hi</b>');
+});
+
+test('answers a thread with Ctrl+Enter', async ({ page }) => {
+  await openUnansweredThread(page);
+
+  await getField(page, 'Reply').fill('It left us today.');
+  await page.keyboard.press('Control+Enter');
+
+  await expect(page.getByRole('log')).toContainText('It left us today.');
+  await expect(page.getByText('waiting since')).toBeHidden();
+});
+
+test('closes a thread that needs no reply', async ({ page }) => {
+  await openUnansweredThread(page, 'Thanks!');
+
+  await getButton(page, 'No reply needed').click();
+
+  await expect(page.getByText('waiting since')).toBeHidden();
+});
+
+test('sends one message when a reply is retried after a lost response', async ({
+  page,
+}) => {
+  const { uid } = await createTestPatient();
+  await openAsStaff(page, 'assistant', `/messages/${uid}`);
+  await page.route(
+    '**/sendStaffMessage',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await getField(page, 'Reply').fill('On its way');
+
+  await getButton(page, 'Send').click();
+  await expect(page.getByRole('alert')).toContainText("couldn't confirm");
+  await getButton(page, 'Send').click();
+
+  await expect(getField(page, 'Reply')).toHaveValue('');
+  expect(await listServerMessages(uid)).toMatchObject([{ body: 'On its way' }]);
+});
+
+test('refuses a reply of 2,001 characters', async ({ page }) => {
+  const { uid } = await createTestPatient();
+  await openAsStaff(page, 'assistant', `/messages/${uid}`);
+
+  await getField(page, 'Reply').fill('a'.repeat(2001));
+
+  await expect(page.getByText('2,001 / 2,000')).toBeVisible();
+  await expect(page.getByText('Shorten your message')).toBeVisible();
+});
+
+test('starts a thread from an order', async ({ page }) => {
+  await openNewOrder(page, '/review', 'in_review');
+
+  await page.getByRole('link', { name: 'Message patient' }).click();
+  await getField(page, 'Reply').fill('Can we check one answer?');
+  await getButton(page, 'Send').click();
+
+  await expect(page.getByRole('log')).toContainText('Can we check one answer?');
+});
