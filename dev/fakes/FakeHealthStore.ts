@@ -1,4 +1,9 @@
-import { addDaysToDate, getLocalDate, listDates } from '@sorrel/domain';
+import {
+  addDaysToDate,
+  getLocalDate,
+  listDates,
+  type WeightSample,
+} from '@sorrel/domain';
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../../src/platform/clock';
 import type {
@@ -6,7 +11,6 @@ import type {
   HealthAccess,
   HealthStore,
   TimeRange,
-  WeightSample,
 } from '../../src/platform/healthStore';
 import { isInRange, toTimeRange } from '../../src/platform/timeRange';
 import { generateStepSamples, type StepSample } from './stepSamples';

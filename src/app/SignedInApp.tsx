@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { HealthProvider } from '../context/HealthContext';
 import { MessageFeedProvider } from '../context/MessageFeedContext';
 import { OrdersProvider } from '../context/OrdersContext';
 import { QueryProvider } from '../context/QueryProvider';
@@ -19,10 +20,12 @@ export function SignedInApp(): ReactNode {
       <SyncProvider userId={userId} email={email} displayName={name}>
         <MessageFeedProvider userId={userId}>
           <OrdersProvider>
-            <OrderEffects />
-            <NavigationRoot ref={navigationRef}>
-              <RootNavigator />
-            </NavigationRoot>
+            <HealthProvider>
+              <OrderEffects />
+              <NavigationRoot ref={navigationRef}>
+                <RootNavigator />
+              </NavigationRoot>
+            </HealthProvider>
           </OrdersProvider>
         </MessageFeedProvider>
       </SyncProvider>

@@ -1,3 +1,5 @@
+import type { WeightSample } from '@sorrel/domain';
+
 /**
  * - `unsupported`: the device has no health store.
  * - `notInstalled`: Health Connect needs installing or updating.
@@ -17,13 +19,6 @@ export interface DailySteps {
   /** The phone's calendar date, `YYYY-MM-DD`. */
   date: string;
   steps: number;
-}
-
-export interface WeightSample {
-  /** The health store's UUID for the sample, the same on every read. */
-  id: string;
-  measuredAt: number;
-  weightKg: number;
 }
 
 export interface HealthStore {

@@ -4,6 +4,7 @@ import type { Unsubscribe } from '../platform/unsubscribe';
 import type { AccountStorage } from './AccountStorage';
 import { MonthSummaryStore } from './MonthSummaryStore';
 import { RecordTable } from './RecordTable';
+import { TaskQueue } from './TaskQueue';
 
 /**
  * One account's synced records on this phone. Reads from memory are
@@ -13,7 +14,7 @@ export class LocalDatabase {
   readonly tables: { [T in RecordType]: RecordTable<T> };
   readonly summaries: MonthSummaryStore;
   private readonly listeners = new Set<() => void>();
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue();
   private hasOpened = false;
 
   constructor(
@@ -58,7 +59,7 @@ export class LocalDatabase {
 
   /** Runs `operation` after all earlier ones, opening the database first. */
   runExclusive<T>(operation: () => T | Promise<T>): Promise<T> {
-    const result = this.queueTail.then(async () => {
+    return this.queue.runTask(async () => {
       try {
         await this.ensureOpen();
         return await operation();
@@ -66,8 +67,6 @@ export class LocalDatabase {
         this.listeners.forEach(listener => listener());
       }
     });
-    this.queueTail = Promise.allSettled([result]);
-    return result;
   }
 
   /** Reads the outbox and the pull states, but no confirmed record. */

@@ -15,5 +15,6 @@ export * from './records';
 export * from './search';
 export * from './serviceHours';
 export * from './signIn';
+export * from './steps';
 export * from './text';
 export * from './weight';

@@ -2,6 +2,7 @@ import {
   formatIsoTimestamp,
   getLocalDate,
   parseIsoTimestampMs,
+  type WeightSample,
 } from '@sorrel/domain';
 import { Linking } from 'react-native';
 import {
@@ -18,12 +19,7 @@ import {
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
 import * as v from 'valibot';
-import type {
-  HealthAccess,
-  HealthStore,
-  TimeRange,
-  WeightSample,
-} from '../healthStore';
+import type { HealthAccess, HealthStore, TimeRange } from '../healthStore';
 import { toTimeRange } from '../timeRange';
 
 const PLAY_STORE_URL =

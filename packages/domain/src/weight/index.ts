@@ -1,2 +1,3 @@
+export * from './importedWeighIns';
 export * from './weightInput';
 export * from './weightUnits';
