@@ -57,7 +57,14 @@ export function Banner({
         )}
         {children}
       </Column>
-      {action && <TextLink {...action} variant="caption" color={foreground} />}
+      {action && (
+        <TextLink
+          {...action}
+          isUnderlined
+          variant="caption"
+          color={foreground}
+        />
+      )}
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { writeMessages } from '../../dev/seed/messageDocuments';
 import { expect, test } from '../browser/support/fixtures';
@@ -38,6 +38,24 @@ async function openThread(page: Page, now: string) {
   ]);
   await openPreview(page, patient);
   await setClock(page, now);
+  return patient;
+}
+
+/** Sign-in needs Firestore, so the route applies from a restart without a cache. */
+async function openWithListenRoute(
+  page: Page,
+  handleRoute: (route: Route) => unknown,
+) {
+  await openPreview(page, await createTestPatient());
+  await setClock(page, FRIDAY_NOON);
+  await page.route(LISTEN_URL, handleRoute);
+  await page.addInitScript(() =>
+    Object.keys(localStorage)
+      .filter(key => key.endsWith('messageHistory'))
+      .forEach(key => localStorage.removeItem(key)),
+  );
+  await page.reload();
+  await openMessagesTab(page);
 }
 
 async function captureState(page: Page, name: string, visibleText: string) {
@@ -46,7 +64,7 @@ async function captureState(page: Page, name: string, visibleText: string) {
 }
 
 test('during service hours', async ({ page }) => {
-  await openThread(page, FRIDAY_NOON);
+  const patient = await openThread(page, FRIDAY_NOON);
   await expect(page.getByLabel('Messages, 1 unread')).toBeVisible();
   await captureScreen(page, 'messages/unread-badge');
   await openMessagesTab(page);
@@ -58,13 +76,13 @@ test('during service hours', async ({ page }) => {
   await composer.fill('I have a question about my order. '.repeat(60));
   await captureState(page, 'too-long', 'Too long to send');
 
-  await page.route(/documents:commit/, route =>
-    route.fulfill({
-      status: 403,
-      headers: { 'access-control-allow-origin': '*' },
-      json: { error: { status: 'PERMISSION_DENIED', message: 'Refused' } },
-    }),
-  );
+  await sendMessage(page, 'Is the box plain?');
+  await captureState(page, 'sent', '· Sent');
+
+  // The rules refuse a write from an account that is not active.
+  await getEmulatorAdmin()
+    .firestore.doc(`accounts/${patient.uid}`)
+    .update({ status: 'deleting' });
   await sendMessage(page, 'One more question');
   await captureState(page, 'refused', 'Not sent');
 });
@@ -91,16 +109,12 @@ test('empty', async ({ page }) => {
 });
 
 test('loading', async ({ page }) => {
-  await page.route(LISTEN_URL, () => undefined);
-  await openThread(page, FRIDAY_NOON);
-  await openMessagesTab(page);
+  await openWithListenRoute(page, () => undefined);
   await expect(page.getByLabel('Loading messages')).toBeVisible();
   await captureScreen(page, 'messages/loading');
 });
 
 test('failed to load', async ({ page }) => {
-  await page.route(LISTEN_URL, route => route.abort());
-  await openThread(page, FRIDAY_NOON);
-  await openMessagesTab(page);
+  await openWithListenRoute(page, route => route.abort());
   await captureState(page, 'load-failed', "We couldn't check for new messages");
 });

@@ -65,7 +65,7 @@ export function MessageComposer({ onSend }: { onSend: () => void }): ReactNode {
 
 const styles = StyleSheet.create({
   composer: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  inputBox: { flex: 1, borderRadius: 24 },
-  input: { minHeight: 46, maxHeight: 120, paddingVertical: 11 },
-  sendButton: { paddingBottom: 2 },
+  inputBox: { flex: 1, paddingVertical: 2, borderRadius: 24 },
+  input: { minHeight: 44, maxHeight: 116, paddingVertical: SPACING.sm },
+  sendButton: { paddingBottom: 3 },
 });

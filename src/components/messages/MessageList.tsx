@@ -8,6 +8,10 @@ import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { MessageBubble } from './MessageBubble';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
+import { ReplyAlertPrompt } from './ReplyAlertPrompt';
+
+/** A new message scrolls into view unless the patient is reading older ones. */
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
 interface MessageListProps {
   ref: Ref<FlatList<Message>>;
@@ -20,6 +24,7 @@ export function MessageList({ ref, messages }: MessageListProps): ReactNode {
   const feed = useMessageFeed();
   const today = useToday();
   const newestFirst = useMemo(() => [...messages].reverse(), [messages]);
+  const isAwaitingReply = newestFirst[0]?.sender === 'patient';
 
   function renderMessage({
     item,
@@ -52,6 +57,7 @@ export function MessageList({ ref, messages }: MessageListProps): ReactNode {
       inverted
       data={newestFirst}
       renderItem={renderMessage}
+      ListHeaderComponent={isAwaitingReply ? ReplyAlertPrompt : null}
       ListFooterComponent={OlderMessagesStatus}
       onEndReached={feed.loadOlderMessages}
       onEndReachedThreshold={0.5}
@@ -62,9 +68,6 @@ export function MessageList({ ref, messages }: MessageListProps): ReactNode {
     />
   );
 }
-
-/** A new message scrolls into view unless the patient is reading older ones. */
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
