@@ -20,7 +20,7 @@ body {
   height: min(844px, 100dvh - 48px);
   contain: strict;
   border-radius: 46px;
-  background: #f7faf8;
+  background: #0f172a;
   box-shadow:
     0 0 0 9px #0f172a,
     0 0 0 11px #475569,
@@ -41,37 +41,37 @@ body {
   field-sizing: content;
 }
 
-/* The blend mode keeps the bars legible on both light and dark screens. */
-.status-bar,
-.home-indicator {
-  position: absolute;
-  color: #fff;
-  mix-blend-mode: difference;
-  pointer-events: none;
-}
-
 .status-bar {
-  inset: 0 0 auto;
+  position: absolute;
+  inset: 0 7% auto 9%;
   display: flex;
   align-items: center;
   gap: 4px;
-  padding: 0 7% 0 9%;
-  font:
-    600 15px system-ui,
-    sans-serif;
-}
+  pointer-events: none;
 
-/* Generated content keeps the time out of tests' text queries. */
-.status-bar::before {
-  content: attr(data-time);
-  flex: 1;
+  span {
+    width: 16px;
+    height: 16px;
+  }
+
+  .status-time {
+    width: 48px;
+    margin-right: auto;
+  }
 }
 
 .home-indicator {
+  position: absolute;
   inset: auto 32% 8px;
   height: 5px;
   border-radius: 3px;
-  background: currentColor;
+  pointer-events: none;
+}
+
+/* StatusBar does nothing in a browser. This gives black on a light screen and white on a dark one. */
+.status-bar span,
+.home-indicator {
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
 }
 
 /* Keep in step with WIDE_WINDOW_QUERY in DevControls.tsx. */
@@ -84,6 +84,7 @@ body {
     width: 100%;
     height: 100%;
     border-radius: 0;
+    background: none;
     box-shadow: none;
   }
 
