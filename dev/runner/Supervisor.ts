@@ -2,6 +2,8 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
+const STOP_TIMEOUT_MS = 20_000;
+
 export interface ProcessOptions {
   name: string;
   command: string;
@@ -99,9 +101,15 @@ function createExitError({ name }: ProcessOptions, exitCode: number): Error {
 }
 
 async function stopProcessGroup(child: ChildProcess): Promise<void> {
-  const isRunning = child.exitCode === null && child.signalCode === null;
-  if (child.pid !== undefined && isRunning) {
-    process.kill(-child.pid, 'SIGINT');
-    await once(child, 'exit');
+  const { pid, exitCode, signalCode } = child;
+  if (pid === undefined || exitCode !== null || signalCode !== null) {
+    return;
   }
+  process.kill(-pid, 'SIGINT');
+  const killTimer = setTimeout(
+    () => process.kill(-pid, 'SIGKILL'),
+    STOP_TIMEOUT_MS,
+  );
+  await once(child, 'exit');
+  clearTimeout(killTimer);
 }
