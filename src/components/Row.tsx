@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { SPACING, type SpacingToken } from '../constants/layout';
 
 interface RowProps extends ViewProps {
@@ -21,9 +21,16 @@ export function Row({
   const layout: FlexStyle = {
     flexDirection: 'row',
     flexWrap: canWrap ? 'wrap' : 'nowrap',
-    gap: SPACING[gap],
     alignItems: align,
     justifyContent: justify,
   };
-  return <View {...viewProps} style={[layout, style]} />;
+  return <View {...viewProps} style={[gapStyles[gap], layout, style]} />;
 }
+
+const gapStyles = StyleSheet.create({
+  xs: { gap: SPACING.xs },
+  sm: { gap: SPACING.sm },
+  md: { gap: SPACING.md },
+  lg: { gap: SPACING.lg },
+  xl: { gap: SPACING.xl },
+});

@@ -78,7 +78,7 @@ export function FoodListView({
       ListHeaderComponent={
         isOnline ? null : (
           <View style={styles.banner}>
-            <OfflineBanner message="Showing your recent foods and the foods on this phone." />
+            <OfflineBanner message="Showing the foods on this phone." />
           </View>
         )
       }

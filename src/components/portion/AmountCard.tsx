@@ -10,7 +10,6 @@ import { useState, type ReactNode } from 'react';
 import type { PortionForm } from '../../hooks/diary/usePortionForm';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
-import { FieldError } from '../FieldError';
 import { Row } from '../Row';
 import { SegmentedControl } from '../SegmentedControl';
 import { QuantityStepper } from './QuantityStepper';
@@ -85,9 +84,9 @@ export function AmountCard({
           input.portion ? 'Number of portions' : `Amount in ${unitName}`
         }
         caption={getCaption(input.portion, amount, food.unit)}
+        errorMessage={errorMessage}
         autoFocus={quantityType === 'grams' && lastPortionInput !== null}
       />
-      {errorMessage !== null && <FieldError message={errorMessage} />}
       {input.portion && (
         <Row canWrap justify="center" role="radiogroup" aria-label="Portion">
           {food.portions.map(portion => (

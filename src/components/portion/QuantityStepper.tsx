@@ -14,6 +14,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { createThemedStyles } from '../../helpers/createThemedStyles';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
+import { FieldError } from '../FieldError';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 
@@ -22,6 +23,8 @@ interface QuantityStepperProps {
   onChange: (input: AmountInput) => void;
   accessibilityLabel: string;
   caption: string;
+  /** Replaces caption. */
+  errorMessage: string | null;
   autoFocus: boolean;
 }
 
@@ -30,13 +33,14 @@ export function QuantityStepper({
   onChange,
   accessibilityLabel,
   caption,
+  errorMessage,
   autoFocus,
 }: QuantityStepperProps): ReactNode {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Column>
+    <Column gap="xs">
       <Row gap="md" justify="center">
         <IconButton
           variant="tonal"
@@ -65,14 +69,13 @@ export function QuantityStepper({
           onPress={() => onChange(incrementAmountInput(input))}
         />
       </Row>
-      <AppText
-        variant="caption"
-        color="textMuted"
-        align="center"
-        style={styles.caption}
-      >
-        {caption}
-      </AppText>
+      {errorMessage === null ? (
+        <AppText variant="caption" color="textMuted" align="center">
+          {caption}
+        </AppText>
+      ) : (
+        <FieldError message={errorMessage} />
+      )}
     </Column>
   );
 }
@@ -95,5 +98,4 @@ const useStyles = createThemedStyles(colors => ({
     outlineWidth: 0,
   },
   focusedInput: { borderColor: colors.primary },
-  caption: { marginTop: SPACING.xs },
 }));

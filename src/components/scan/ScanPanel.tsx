@@ -55,6 +55,7 @@ export function ScanPanel({
 const useStyles = createThemedStyles(colors => ({
   panel: {
     flexGrow: 0,
+    marginTop: 'auto',
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,

@@ -53,6 +53,8 @@ const useStyles = createThemedStyles(colors => ({
   container: {
     flex: 1,
     minHeight: 120,
+    // Leaves room for a panel, so that the frame does not move when one opens.
+    maxHeight: '50%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,

@@ -1,6 +1,10 @@
 import { getFoodOrigin, type FoodOrigin } from '../catalog';
 import type { Food } from '../nutrition';
-import { capitalizeFirstLetter, formatNumber } from '../text';
+import {
+  capitalizeFirstLetter,
+  formatNumber,
+  preventLineBreaks,
+} from '../text';
 import type { FoodAmount } from './amounts';
 
 const SOURCE_TEXTS: Record<FoodOrigin, string> = {
@@ -73,7 +77,9 @@ export function formatAmount(amount: FoodAmount, unit: Food['unit']): string {
 /** "Heinz · 81 kcal per 100 g" */
 export function formatFoodSummary(food: Food): string {
   const energy = `${formatKcal(food.per100g.kcal)} per 100 ${food.unit}`;
-  return [food.brand, food.detail, energy].filter(Boolean).join(' · ');
+  return [food.brand, food.detail, preventLineBreaks(energy)]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function formatFoodSource(food: Food): string {

@@ -1,2 +1,3 @@
+export * from './lineBreaks';
 export * from './names';
 export * from './numbers';
