@@ -1,0 +1,28 @@
+import { createGramsAmount, createPortionAmount } from './amounts';
+import { formatAmount, formatShortAmount } from './foodFormats';
+
+it.each([
+  [1, 'slice', '1 slice'],
+  [0.5, 'medium banana', '0.5 medium banana'],
+  [2, 'medium slice', '2 medium slices'],
+  [2, 'glass', '2 glasses'],
+  [5, 'cherry', '5 cherries'],
+  [2, 'small potato', '2 small potatoes'],
+  [3, 'leaf', '3 leaves'],
+  [1, 'half a can', 'Half a can'],
+  [2, 'half a can', '2 × half a can'],
+])('formats %d of portion %j as %j', (count, label, expected) => {
+  expect(
+    formatShortAmount(createPortionAmount({ label, grams: 10 }, count), 'g'),
+  ).toBe(expected);
+});
+
+it('adds the weight to a portion count', () => {
+  expect(
+    formatAmount(createPortionAmount({ label: 'pot', grams: 150 }, 1), 'g'),
+  ).toBe('1 pot (150 g)');
+});
+
+it('formats the amount of a drink in millilitres', () => {
+  expect(formatAmount(createGramsAmount(250), 'ml')).toBe('250 ml');
+});
