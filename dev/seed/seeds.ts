@@ -6,6 +6,7 @@ import { seedPatients } from './patients.seed';
 import { seedProducts } from './products.seed';
 import type { Seed } from './seedContext';
 import { seedStaff } from './staff.seed';
+import { seedWeighIns } from './weighIns.seed';
 
 /** The seeds run in this order, on empty emulators. */
 export const SEEDS: Seed[] = [
@@ -15,5 +16,6 @@ export const SEEDS: Seed[] = [
   seedProducts,
   seedPatients,
   seedDiary,
+  seedWeighIns,
   seedMessages,
 ];

@@ -13,6 +13,11 @@ import { EditEntryScreen } from '../screens/food/EditEntryScreen';
 import { PortionScreen } from '../screens/food/PortionScreen';
 import { ScanScreen } from '../screens/food/ScanScreen';
 import { MedicalHelpScreen } from '../screens/help/MedicalHelpScreen';
+import { ComparePhotosScreen } from '../screens/photos/ComparePhotosScreen';
+import { PhotoCameraScreen } from '../screens/photos/PhotoCameraScreen';
+import { PhotoFormScreen } from '../screens/photos/PhotoFormScreen';
+import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
+import { WeighInFormScreen } from '../screens/progress/WeighInFormScreen';
 import { BasketScreen } from '../screens/shop/BasketScreen';
 import { ProductScreen } from '../screens/shop/ProductScreen';
 import { SupplementsScreen } from '../screens/shop/SupplementsScreen';
@@ -31,6 +36,11 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="Portion" component={PortionScreen} />
       <Stack.Screen name="EditEntry" component={EditEntryScreen} />
       <Stack.Screen name="CustomFood" component={CustomFoodScreen} />
+      <Stack.Screen name="WeighInForm" component={WeighInFormScreen} />
+      <Stack.Screen name="PhotoCamera" component={PhotoCameraScreen} />
+      <Stack.Screen name="PhotoForm" component={PhotoFormScreen} />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+      <Stack.Screen name="ComparePhotos" component={ComparePhotosScreen} />
       <Stack.Screen name="Supplements" component={SupplementsScreen} />
       <Stack.Screen name="Product" component={ProductScreen} />
       <Stack.Screen name="Basket" component={BasketScreen} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useUnreadReplyCount } from '../hooks/messages/useUnreadReplyCount';
 import { MessagesNavigator } from './MessagesNavigator';
 import { OrdersNavigator } from './OrdersNavigator';
+import { ProgressNavigator } from './ProgressNavigator';
 import type { TabParamList } from './routes';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
 import { TabScreenLayout } from './TabScreenLayout';
@@ -24,6 +25,11 @@ export function TabNavigator(): ReactNode {
         name="TodayTab"
         component={TodayNavigator}
         options={createTabOptions('Today', 'silverware-fork-knife')}
+      />
+      <Tab.Screen
+        name="ProgressTab"
+        component={ProgressNavigator}
+        options={createTabOptions('Progress', 'chart-line')}
       />
       <Tab.Screen
         name="OrdersTab"

@@ -9,10 +9,12 @@ import type {
   MealSlot,
   MeasuredFood,
   Order,
+  WeighIn,
 } from '@sorrel/domain';
 import type { CodeDelivery } from '../hooks/account/useCodeRequest';
 import type { Checkout } from '../hooks/checkout/useStartCheckout';
 import type { CustomFoodFormOptions } from '../hooks/diary/useCustomFoodForm';
+import type { PhotoFormSource } from '../hooks/photos/usePhotoForm';
 
 export type SignInStackParamList = {
   SignIn: undefined;
@@ -23,6 +25,14 @@ export type SignInStackParamList = {
 
 export type TodayStackParamList = {
   Today: undefined;
+};
+
+export type ProgressStackParamList = {
+  Progress: undefined;
+  WeighIns: undefined;
+  Photos: undefined;
+  Recaps: undefined;
+  Recap: { month: string };
 };
 
 export type OrdersStackParamList = {
@@ -37,6 +47,7 @@ export type MessagesStackParamList = {
 
 export type TabParamList = {
   TodayTab: NavigatorScreenParams<TodayStackParamList> | undefined;
+  ProgressTab: NavigatorScreenParams<ProgressStackParamList> | undefined;
   OrdersTab: NavigatorScreenParams<OrdersStackParamList> | undefined;
   MessagesTab: NavigatorScreenParams<MessagesStackParamList> | undefined;
 };
@@ -55,6 +66,11 @@ export type RootStackParamList = {
   Portion: MealSlot & MeasuredFood;
   EditEntry: { entry: FoodEntry };
   CustomFood: MealSlot & CustomFoodFormOptions;
+  WeighInForm: { weighIn: WeighIn | null };
+  PhotoCamera: undefined;
+  PhotoForm: PhotoFormSource;
+  PhotoViewer: { photoId: string };
+  ComparePhotos: undefined;
   Supplements: undefined;
   Product: { sku: string };
   Basket: undefined;
@@ -73,6 +89,12 @@ export type SignInScreenProps<Name extends keyof SignInStackParamList> =
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;
+
+export type ProgressScreenProps<Name extends keyof ProgressStackParamList> =
+  CompositeScreenProps<
+    NativeStackScreenProps<ProgressStackParamList, Name>,
+    RootScreenProps<'Tabs'>
+  >;
 
 export type OrdersScreenProps<Name extends keyof OrdersStackParamList> =
   CompositeScreenProps<

@@ -11,6 +11,7 @@ export * from './notifications';
 export * from './nutrition';
 export * from './orders';
 export * from './products';
+export * from './recaps';
 export * from './records';
 export * from './search';
 export * from './serviceHours';

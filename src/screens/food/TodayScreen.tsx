@@ -9,6 +9,7 @@ import {
 } from '../../components/diary/RaisedAddButton';
 import { TodayHeader } from '../../components/diary/TodayHeader';
 import { WeekStrip } from '../../components/diary/WeekStrip';
+import { DailyStepsRow } from '../../components/health/DailyStepsRow';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { TodayOrderCard } from '../../components/orders/TodayOrderCard';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -54,7 +55,9 @@ export function TodayScreen(): ReactNode {
               today={today}
               totals={sumEntries(entries)}
               targets={profile.targets}
-            />
+            >
+              <DailyStepsRow date={date} />
+            </DailyTotalsCard>
             {date === today && <TodayOrderCard />}
             {MEALS.map(meal => (
               <MealCard

@@ -15,6 +15,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const MONTHS_PER_YEAR = 12;
 
 function serializeDate(date: Date | number): string {
   return formatISO(date, { representation: 'date' });
@@ -37,6 +38,16 @@ export function getLocalHour(timestampMs: number): number {
 /** Returns the first instant of date in the device's time zone. */
 export function getLocalDayStartMs(date: string): number {
   return parseISO(date).getTime();
+}
+
+/** Returns 12:00 on date in the device's time zone. */
+export function getLocalNoonMs(date: string): number {
+  return parseISO(`${date}T12:00`).getTime();
+}
+
+/** Returns the number of days from 1970-01-01 to date. */
+export function getDayIndex(date: string): number {
+  return Date.parse(date) / DAY_MS;
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
@@ -75,6 +86,15 @@ export function listWeekDates(date: string): string[] {
 
 export function getMonth(date: string): string {
   return date.slice(0, 7);
+}
+
+export function getYear(dateOrMonth: string): number {
+  return Number(dateOrMonth.slice(0, 4));
+}
+
+/** Returns the number of months from January of year 0 to month. */
+export function getMonthIndex(month: string): number {
+  return getYear(month) * MONTHS_PER_YEAR + Number(month.slice(5)) - 1;
 }
 
 export function getDayOfMonth(date: string): number {

@@ -1,3 +1,5 @@
 export * from './importedWeighIns';
+export * from './weighInInput';
 export * from './weightInput';
+export * from './weightTrend';
 export * from './weightUnits';
