@@ -16,7 +16,7 @@ export function RenderErrorScreen({
         <EmptyState
           illustration="error"
           title="Something went wrong"
-          message="Sorry about that. Everything you saved is still here."
+          message="Everything you saved is still here."
           action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }}
         />
       </View>

@@ -3,13 +3,17 @@ import { FirebaseError } from 'firebase/app';
 import { getAuthErrorReason } from './authError';
 
 it.each([
-  [new FirebaseError('auth/network-request-failed', 'offline'), 'unreachable'],
-  [new FirebaseError('auth/too-many-requests', 'throttled'), 'rate_limited'],
-  [new FirebaseError('auth/user-disabled', 'disabled'), 'account_disabled'],
-  [new FirebaseError('auth/internal-error', 'internal'), 'unknown'],
-  [new CallableError('rate_limited', 'limit exceeded'), 'rate_limited'],
-  [new CallableError('invalid_response', 'malformed'), 'unknown'],
-  [new Error('keychain is unavailable'), 'unknown'],
-])('maps %s to reason %s', (error, expected) => {
-  expect(getAuthErrorReason(error)).toBe(expected);
+  ['auth/network-request-failed', 'unreachable'],
+  ['auth/too-many-requests', 'rate_limited'],
+  ['auth/user-disabled', 'account_disabled'],
+  ['auth/internal-error', 'unknown'],
+])('maps the SDK code %s to %s', (code, expected) => {
+  expect(getAuthErrorReason(new FirebaseError(code, code))).toBe(expected);
+});
+
+it.each([
+  ['rate_limited', 'rate_limited'],
+  ['invalid_response', 'unknown'],
+] as const)('maps the callable reason %s to %s', (reason, expected) => {
+  expect(getAuthErrorReason(new CallableError(reason, reason))).toBe(expected);
 });

@@ -31,6 +31,8 @@ async function listAuthEmails(): Promise<unknown> {
   return response.json();
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('password sign-in', () => {
   it('opens Today for an address typed with capitals and spaces', async () => {
     const { email, password } = await createTestPatient();
@@ -75,6 +77,29 @@ describe('password sign-in', () => {
     expect(await screen.findByText(NO_ACCOUNT)).toBeOnTheScreen();
   });
 
+  it('shows both texts when Firebase hides whether the address exists', async () => {
+    await renderApp();
+    // Email enumeration protection is a project setting, which other tests share.
+    jest
+      .spyOn(global, 'fetch')
+      .mockResolvedValueOnce(
+        Response.json(
+          { error: { message: 'INVALID_LOGIN_CREDENTIALS' } },
+          { status: 400 },
+        ),
+      );
+
+    await submitCredentials({
+      email: 'alex@example.com',
+      password: 'wrong-password',
+    });
+
+    expect(
+      await screen.findByText('Wrong email or password'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(NO_ACCOUNT)).toBeOnTheScreen();
+  });
+
   it.each([
     [
       'a staff member',
@@ -111,9 +136,7 @@ describe('password sign-in', () => {
       screen.getByRole('link', { name: 'Start on our website' }),
     );
 
-    expect(platform.linkOpener.openedUrls).toEqual([
-      TEST_WEBSITE_URL,
-    ]);
+    expect(platform.linkOpener.openedUrls).toEqual([TEST_WEBSITE_URL]);
   });
 });
 

@@ -20,8 +20,8 @@ export function CodeInstructions({
     <>
       {delivery.isNewCode ? "We've sent" : 'A moment ago we sent'} a{' '}
       {SIGN_IN_CODE_LENGTH}-digit code to{' '}
-      <AppText variant="label">{email}</AppText>. It works once, for{' '}
-      {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+      <AppText variant="label">{email}</AppText>
+      {'\n'}It works once, for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
     </>
   );
 }

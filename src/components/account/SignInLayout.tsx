@@ -27,8 +27,8 @@ export function SignInLayout({ children }: { children: ReactNode }): ReactNode {
       {isFocused && <StatusBar barStyle="light-content" />}
       <View style={styles.backdrop}>
         <GradientFill />
-        <View style={styles.watermark}>
-          <LeafLogo size={320} veinColor="brandEnd" />
+        <View style={[styles.watermark, isCompact && styles.compactWatermark]}>
+          <LeafLogo size={isCompact ? 150 : 320} veinColor="brandEnd" />
         </View>
       </View>
       <KeyboardAwareScrollView
@@ -49,7 +49,7 @@ export function SignInLayout({ children }: { children: ReactNode }): ReactNode {
           )}
         </View>
         <View
-          style={[styles.panel, { paddingBottom: insets.bottom + SPACING.lg }]}
+          style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }]}
         >
           {children}
         </View>
@@ -76,6 +76,7 @@ const useStyles = createThemedStyles(colors => ({
     opacity: 0.1,
     transform: [{ rotate: '18deg' }],
   },
+  compactWatermark: { top: 8, right: -24 },
   content: { flexGrow: 1 },
   hero: {
     flexGrow: 1,

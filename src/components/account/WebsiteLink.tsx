@@ -23,4 +23,6 @@ export function WebsiteLink(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  row: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});

@@ -4,6 +4,5 @@ import { useOpenLink } from '../useOpenLink';
 export function useOpenWebsite(): () => void {
   const { websiteUrl } = useServices().config;
   const openLink = useOpenLink();
-  return () =>
-    openLink(websiteUrl, `We couldn't open your browser. Visit ${websiteUrl}`);
+  return () => openLink(websiteUrl, `Visit ${websiteUrl} in your browser`);
 }

@@ -6,6 +6,7 @@ import {
 } from '@sorrel/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useSessionContext } from '../../context/SessionContext';
 import { signInWithPassword } from '../../services/auth.service';
@@ -42,6 +43,7 @@ export function useSignInForm(
 
   const submitPassword = form.handleSubmit(credentials => {
     if (canSubmit) {
+      Keyboard.dismiss();
       codeRequest.reset();
       passwordSignIn.mutate(credentials);
     }

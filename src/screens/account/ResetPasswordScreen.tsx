@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { AuthStatusBanner } from '../../components/account/AuthStatusBanner';
 import { EMAIL_INPUT_PROPS } from '../../components/account/emailInputProps';
 import { FormIntroduction } from '../../components/account/FormIntroduction';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { FormTextField } from '../../components/FormTextField';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -26,10 +26,11 @@ export function ResetPasswordScreen({
         header={header}
         footer={<Button label="Back to sign in" onPress={navigation.goBack} />}
       >
-        <FormIntroduction illustration="envelope" title="Check your email">
-          If <AppText variant="label">{recipientEmail}</AppText> has an account,
-          we've sent it a link to choose a new password.
-        </FormIntroduction>
+        <EmptyState
+          illustration="envelope"
+          title="Check your email"
+          message={`If ${recipientEmail} has an account, we've sent it a link to choose a new password.`}
+        />
       </ScrollScreen>
     );
   }
@@ -47,7 +48,8 @@ export function ResetPasswordScreen({
       }
     >
       <FormIntroduction illustration="lock" title="It happens to us all">
-        We'll email you a link to choose a new password.
+        Enter the email you ordered with, and we'll send you a link to choose a
+        new password.
       </FormIntroduction>
       <AuthStatusBanner
         error={error}
