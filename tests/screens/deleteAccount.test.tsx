@@ -16,11 +16,20 @@ import {
 } from '../support/signInActions';
 import { fetchNewestCode } from '../support/signInCodes';
 import { createTestServer } from '../support/testServer';
-import { createTestPatient } from '../support/testUsers';
+import { createTestPatient, type TestUser } from '../support/testUsers';
 
 const server = createTestServer();
 
 afterEach(() => jest.restoreAllMocks());
+
+/**
+ * Retries as the app does. The Firestore emulator fails a write once if a
+ * closed stream had a listener on the document that the rules now deny.
+ */
+function deleteOnOtherPhone(patient: TestUser) {
+  const deleteAccount = () => server.call(deleteAccountCallable, patient, {});
+  return deleteAccount().catch(deleteAccount);
+}
 
 function failDeletionRequests() {
   const sendRequest = global.fetch;
@@ -102,7 +111,7 @@ describe('a second phone', () => {
     const { patient, platform } = await renderAppWithPhoto();
     await act(async () => {
       platform.appLifecycle.setState('background');
-      await server.call(deleteAccountCallable, patient, {});
+      await deleteOnOtherPhone(patient);
     });
 
     await act(async () => platform.appLifecycle.setState('active'));
@@ -119,7 +128,7 @@ describe('a second phone', () => {
       { userId: otherPatient.uid, photoId: 'other-photo' },
       'file:///other.jpg',
     );
-    await server.call(deleteAccountCallable, patient, {});
+    await deleteOnOtherPhone(patient);
 
     await renderApp({ patient: otherPatient, platform });
 
