@@ -4,9 +4,11 @@ import {
   type RulesTestContext,
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
+import type { Account } from '@sorrel/domain';
 import { setLogLevel } from 'firebase/firestore';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { EMULATOR_PROJECT_ID } from '../../dev/emulatorProject';
+import { createTestPatient } from './testUsers';
 
 /** A Firestore client that is subject to firestore.rules. */
 export interface RulesClient {
@@ -45,17 +47,15 @@ export function createSignedOutClient(): RulesClient {
 }
 
 /** The user is neither a patient nor a staff member. */
-export function createSignedInClient(): RulesClient {
-  const uid = randomUUID();
+export function createSignedInClient(uid: string = randomUUID()): RulesClient {
   return { uid, firestore: environment.authenticatedContext(uid).firestore() };
 }
 
 export async function createPatientClient(
-  status = 'active',
+  status: Account['status'] = 'active',
 ): Promise<RulesClient> {
-  const client = createSignedInClient();
-  await setServerDocument(`accounts/${client.uid}`, { status });
-  return client;
+  const { uid } = await createTestPatient({ name: 'Rules Client', status });
+  return createSignedInClient(uid);
 }
 
 export async function createStaffClient(
