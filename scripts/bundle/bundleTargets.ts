@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { readdirSync, rmSync } from 'node:fs';
+import { copyFileSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildSync } from 'esbuild';
 import { assertNoDevSources } from './devSources';
@@ -48,6 +48,13 @@ export function bundleFunctions(outputDirectory: string): void {
     getFunctionsBuildOptions('functions/src/index.ts', outputDirectory),
   );
   assertNoDevSources(join(outputDirectory, 'index.js.map'));
+  // `firebase deploy` reads parameter values from .env files beside the bundle.
+  const parameterFileNames = readdirSync('functions').filter(fileName =>
+    fileName.startsWith('.env'),
+  );
+  for (const fileName of parameterFileNames) {
+    copyFileSync(join('functions', fileName), join(outputDirectory, fileName));
+  }
 }
 
 export function bundleBackoffice(outputDirectory: string): void {
