@@ -38,7 +38,6 @@ async function openThread(page: Page, now: string) {
   ]);
   await openPreview(page, patient);
   await setClock(page, now);
-  return patient;
 }
 
 /** Sign-in needs Firestore, so the route applies from a restart without a cache. */
@@ -64,7 +63,7 @@ async function captureState(page: Page, name: string, visibleText: string) {
 }
 
 test('during service hours', async ({ page }) => {
-  const patient = await openThread(page, FRIDAY_NOON);
+  await openThread(page, FRIDAY_NOON);
   await expect(page.getByLabel('Messages, 1 unread')).toBeVisible();
   await captureScreen(page, 'messages/unread-badge');
   await openMessagesTab(page);
@@ -75,7 +74,13 @@ test('during service hours', async ({ page }) => {
   await captureState(page, 'near-limit', '/ 2,000');
   await composer.fill('I have a question about my order. '.repeat(60));
   await captureState(page, 'too-long', 'Too long to send');
+});
 
+// A delivered message shows the server's time, so the clock is not set here.
+test('sending', async ({ page }) => {
+  const patient = await createTestPatient();
+  await openPreview(page, patient);
+  await openMessagesTab(page);
   await sendMessage(page, 'Is the box plain?');
   await captureState(page, 'sent', '· Sent');
 
