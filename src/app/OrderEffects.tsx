@@ -1,5 +1,6 @@
 import { useCheckoutCleanup } from '../hooks/checkout/useCheckoutCleanup';
 import { useReminderReconciliation } from '../hooks/notifications/useReminderReconciliation';
+import { useOrderListenerRetry } from '../hooks/orders/useOrderListenerRetry';
 import { useOrderOverview } from '../hooks/orders/useOrderOverview';
 import { usePendingPaymentPolling } from '../hooks/orders/usePendingPaymentPolling';
 
@@ -7,6 +8,7 @@ import { usePendingPaymentPolling } from '../hooks/orders/usePendingPaymentPolli
 export function OrderEffects(): null {
   const { orders, eligibility, isKnown } = useOrderOverview();
   useReminderReconciliation({ orders, eligibility, isLoading: !isKnown });
+  useOrderListenerRetry();
   usePendingPaymentPolling(orders);
   useCheckoutCleanup(orders);
   return null;

@@ -38,7 +38,7 @@ describe('check-in', () => {
     await pressButton('Reorder');
     answerCheckInQuestions();
     await pressButton('Continue');
-    await pressButton('Finish later');
+    await pressButton('Skip for now');
     await pressButton('Continue');
 
     await pressButton('Add your current weight');

@@ -8,6 +8,7 @@ import {
 } from '../support/orderPatients';
 import { createTestOrder } from '../support/testOrders';
 import { createTestPatient } from '../support/testUsers';
+import { captureScreen } from './support/captureScreen';
 import {
   captureOrderScreen,
   clickButton,
@@ -65,6 +66,7 @@ test('a dispatched order and the history', async ({ page }) => {
   await captureOrderScreen(page, 'details-end', 'Your health check-in');
   await page.getByRole('tab', { name: 'Orders' }).click();
   await setOnline(page, false);
+  await page.getByText('the last update').scrollIntoViewIfNeeded();
   await captureOrderScreen(page, 'offline', 'the last update');
 });
 
@@ -97,4 +99,22 @@ test('a patient without orders or addresses', async ({ page }) => {
   await page.getByLabel('Postcode').fill('n51aa');
   await clickButton(page, 'Save address');
   await captureOrderScreen(page, 'addresses', 'London, N5 1AA');
+});
+
+test('a phone that has not loaded any order', async ({ page }) => {
+  // Sign-in reads one document, so only queries are blocked.
+  await page.route(/Firestore\/Listen/, route =>
+    route.request().postData()?.includes('structuredQuery')
+      ? route.abort()
+      : route.fallback(),
+  );
+  await openOrdersPage(page, await createTestPatient());
+  await page.getByLabel('Loading your orders').waitFor();
+  await captureScreen(page, 'orders/loading');
+  await clickButton(page, /Supplements/);
+  await captureOrderScreen(page, 'shop-loading', 'a pharmacist checks');
+  await captureOrderScreen(page, 'shop-error', "We couldn't load the shop");
+  await clickButton(page, 'Back');
+  await setOnline(page, false);
+  await captureOrderScreen(page, 'offline-empty', "We'll load your orders");
 });

@@ -22,6 +22,10 @@ test('shop, product and basket', async ({ page }) => {
   await clickButton(page, 'Browse supplements');
   await clickButton(page, 'Add Daily Multivitamin to basket');
   await captureOrderScreen(page, 'shop-list', '1 in basket');
+  await clickButton(page, 'Cocoa Plant Protein, out of stock');
+  await captureOrderScreen(page, 'shop-product-no-stock', 'real cocoa');
+  await clickButton(page, 'Back');
+  await captureOrderScreen(page, 'shop-list-end', 'Out of stock');
   await clickButton(page, 'Magnesium Citrate');
   await captureOrderScreen(page, 'shop-product', 'Add to basket');
   await clickButton(page, 'Add to basket');

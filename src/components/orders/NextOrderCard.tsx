@@ -26,7 +26,10 @@ export function NextOrderCard(): ReactNode {
     if (restriction?.reason === 'no_date') {
       return 'No date yet';
     }
-    return canReorder ? 'Ready when you are' : 'After this one';
+    if (!canReorder) {
+      return 'After this one';
+    }
+    return unpaidOrder === null ? 'Ready when you are' : 'Already started';
   }
 
   function getExplanation(): string {
@@ -92,6 +95,6 @@ function formatCountdown(dayCount: number): string {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexShrink: 1 },
+  heading: { flexGrow: 1, flexBasis: 140 },
   explanation: { flexGrow: 1, flexBasis: 110 },
 });

@@ -6,6 +6,7 @@ import {
 } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../helpers/createThemedStyles';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
@@ -58,14 +59,14 @@ export function OrderTimeline({ order }: { order: Order }): ReactNode {
                 ]}
               />
             </Column>
-            <Row canWrap justify="space-between" style={styles.texts}>
+            <View style={styles.texts}>
               <AppText variant="label" color={isReached ? 'text' : 'textMuted'}>
                 {stage.label}
               </AppText>
               <AppText variant="caption" color="textMuted">
                 {timeText}
               </AppText>
-            </Row>
+            </View>
           </Row>
         );
       })}
@@ -84,8 +85,12 @@ const useStyles = createThemedStyles(colors => ({
   hidden: { opacity: 0 },
   texts: {
     flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignContent: 'center',
-    rowGap: 0,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
     paddingLeft: 2,
     paddingVertical: 2,
   },

@@ -1,13 +1,10 @@
-import {
-  calculateTotalPence,
-  formatPrice,
-  type OrderItem,
-} from '@sorrel/domain';
+import { formatPrice, type OrderItem } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { Row } from '../Row';
+import { TotalRow } from './TotalRow';
 
 export function OrderTotalCard({ items }: { items: OrderItem[] }): ReactNode {
   return (
@@ -23,14 +20,7 @@ export function OrderTotalCard({ items }: { items: OrderItem[] }): ReactNode {
         <AppText>Free</AppText>
       </Row>
       <Divider isDashed color="neutralSurface" />
-      <Row>
-        <AppText isFlexible variant="subheading">
-          Total
-        </AppText>
-        <AppText variant="subheading">
-          {formatPrice(calculateTotalPence(items))}
-        </AppText>
-      </Row>
+      <TotalRow items={items} />
     </Card>
   );
 }

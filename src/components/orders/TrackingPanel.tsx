@@ -5,6 +5,7 @@ import {
   type Carrier,
 } from '@sorrel/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { CARD_GAP, RADII } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useShowToast } from '../../context/ToastContext';
@@ -37,7 +38,7 @@ export function TrackingPanel({
   }
 
   return (
-    <Row canWrap justify="space-between" style={styles.panel}>
+    <View style={styles.panel}>
       <Column style={styles.texts}>
         <AppText variant="caption" color="textMuted">
           {carrierName} tracking number
@@ -63,17 +64,20 @@ export function TrackingPanel({
           }
         />
       </Row>
-    </Row>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
     paddingVertical: 8,
     paddingLeft: CARD_GAP,
     paddingRight: 8,
     borderRadius: RADII.input,
     backgroundColor: colors.background,
   },
-  texts: { flexShrink: 1 },
+  texts: { flexGrow: 1, flexBasis: 136 },
 }));

@@ -17,6 +17,19 @@ interface ProductTileProps {
   onAdd: () => void;
 }
 
+function getBadgeLabel(
+  inStock: boolean,
+  basketQuantity: number,
+): string | null {
+  if (!inStock) {
+    return 'Out of stock';
+  }
+  if (basketQuantity >= MAX_ITEM_QUANTITY) {
+    return `${basketQuantity} in basket (max)`;
+  }
+  return basketQuantity > 0 ? `${basketQuantity} in basket` : null;
+}
+
 export function ProductTile({
   product,
   basketQuantity,
@@ -24,12 +37,14 @@ export function ProductTile({
   onAdd,
 }: ProductTileProps): ReactNode {
   const { name, imageId, inStock, pricePence } = product;
-  const basketLabel = `${basketQuantity} in basket${basketQuantity >= MAX_ITEM_QUANTITY ? ' (max)' : ''}`;
+  const badgeLabel = getBadgeLabel(inStock, basketQuantity);
   return (
     <Card style={styles.tile}>
       <Touchable
         feedback="fade"
-        aria-label={basketQuantity > 0 ? `${name}, ${basketLabel}` : name}
+        aria-label={
+          badgeLabel === null ? name : `${name}, ${badgeLabel.toLowerCase()}`
+        }
         onPress={onOpen}
         style={styles.link}
       >
@@ -37,12 +52,11 @@ export function ProductTile({
         <AppText variant="label" style={styles.name}>
           {name}
         </AppText>
-        <Row style={styles.badge}>
-          {!inStock && <Pill tone="neutral" label="Out of stock" />}
-          {inStock && basketQuantity > 0 && (
-            <Pill icon="check" label={basketLabel} />
-          )}
-        </Row>
+        {badgeLabel !== null && (
+          <Row style={styles.badge}>
+            <Pill tone={inStock ? 'primary' : 'neutral'} label={badgeLabel} />
+          </Row>
+        )}
       </Touchable>
       <Row canWrap justify="space-between" style={styles.priceRow}>
         <AppText variant="subheading" color={inStock ? 'text' : 'textMuted'}>
@@ -63,7 +77,7 @@ export function ProductTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, padding: SPACING.xs },
+  tile: { flexGrow: 1, gap: 4, padding: SPACING.xs },
   link: { flexGrow: 1, gap: SPACING.sm },
   name: { paddingHorizontal: SPACING.xs },
   badge: {

@@ -40,7 +40,7 @@ interface PaymentState {
 /** The outcome is read from the live order, so it also shows after a lost response. */
 export function usePayment(
   checkout: Checkout,
-  onRefusal: () => void,
+  refreshQuote: () => void,
 ): PaymentState {
   const { firebase } = useServices();
   const { orderFeed } = useOrderStores();
@@ -76,7 +76,8 @@ export function usePayment(
     },
     onSuccess: response => orderFeed.applyResponse(response),
     onError() {
-      onRefusal();
+      // The server may have refused because of a new price, stock or card list.
+      refreshQuote();
     },
   });
   const order = liveOrder ?? payment.data ?? null;

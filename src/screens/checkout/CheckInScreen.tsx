@@ -78,7 +78,7 @@ export function CheckInScreen({
               </AppText>
               <TextLink
                 variant="caption"
-                label="Finish later"
+                label="Skip for now"
                 onPress={leaveStep}
               />
             </Row>

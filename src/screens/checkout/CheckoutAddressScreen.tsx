@@ -34,7 +34,7 @@ export function CheckoutAddressScreen({
       kind={checkout.kind}
       step="address"
       title="Delivery address"
-      introduction="Choose somewhere that someone can take in your parcel."
+      introduction="Someone needs to be there to take the parcel."
       footer={
         <Button
           label={isEditing ? 'Done' : 'Continue'}

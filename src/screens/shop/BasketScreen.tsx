@@ -1,10 +1,5 @@
-import {
-  calculateTotalPence,
-  formatPrice,
-  type OrderItem,
-} from '@sorrel/domain';
+import type { OrderItem } from '@sorrel/domain';
 import type { ReactNode } from 'react';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -12,7 +7,7 @@ import { FieldError } from '../../components/FieldError';
 import { ListCard } from '../../components/ListCard';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { IconNote } from '../../components/orders/IconNote';
-import { Row } from '../../components/Row';
+import { TotalRow } from '../../components/orders/TotalRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { BasketRow } from '../../components/shop/BasketRow';
@@ -65,14 +60,7 @@ export function BasketScreen({
       header={header}
       footer={
         <>
-          <Row>
-            <AppText isFlexible variant="subheading">
-              Total
-            </AppText>
-            <AppText variant="subheading">
-              {formatPrice(calculateTotalPence(availableItems))}
-            </AppText>
-          </Row>
+          <TotalRow items={availableItems} />
           {hasUnavailableItem && (
             <FieldError message="Remove what's out of stock to continue." />
           )}

@@ -22,11 +22,11 @@ const DELIVERY_SEQUENCE: OrderStatus[] = [
 export function listOrderStages(order: Order): OrderStage[] {
   const labels: Record<OrderStatus, string> = {
     ...ORDER_STATUS_LABELS,
-    awaiting_payment: order.paidAt === null ? 'Payment' : 'Paid',
+    awaiting_payment: order.paidAt === null ? 'Started' : 'Paid',
     in_review: 'Pharmacist review',
   };
   const timestamps: Record<OrderStatus, number | null> = {
-    awaiting_payment: order.paidAt,
+    awaiting_payment: order.paidAt ?? order.createdAt,
     in_review: null,
     approved: order.reviewedAt,
     rejected: order.reviewedAt,
@@ -34,7 +34,7 @@ export function listOrderStages(order: Order): OrderStage[] {
     delivered: order.deliveredAt,
     cancelled: order.cancelledAt,
   };
-  const statuses = listStageStatuses(order);
+  const statuses = listStageStatuses(order.status);
   const currentIndex = statuses.indexOf(order.status);
   return statuses.map((status, index) => ({
     status,
@@ -44,12 +44,12 @@ export function listOrderStages(order: Order): OrderStage[] {
   }));
 }
 
-function listStageStatuses({ status, paidAt }: Order): OrderStatus[] {
+function listStageStatuses(status: OrderStatus): OrderStatus[] {
   if (status === 'rejected') {
     return ['awaiting_payment', 'in_review', 'rejected'];
   }
   if (status === 'cancelled') {
-    return paidAt === null ? ['cancelled'] : ['awaiting_payment', 'cancelled'];
+    return ['awaiting_payment', 'cancelled'];
   }
   return DELIVERY_SEQUENCE;
 }
