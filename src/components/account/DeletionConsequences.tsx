@@ -10,7 +10,7 @@ export function DeletionConsequences(): ReactNode {
       <Banner
         tone="warning"
         title="This can't be undone"
-        message="To order again, you'd need to start afresh on our website."
+        message="To order again, you'd need a new account."
       />
       <SectionTitle title="What happens" />
       <ListCard>
@@ -21,18 +21,23 @@ export function DeletionConsequences(): ReactNode {
         />
         <ListRow
           icon="cellphone-remove"
-          title="Sorrel is cleared on your phones"
-          subtitle="Progress photos, steps and reminders go too. Any other phone follows when it next opens Sorrel online."
+          title="Your progress photos go too"
+          subtitle="So do steps and reminders, on each phone the next time it opens Sorrel online."
         />
         <ListRow
           icon="cash-refund"
           title="Open orders are cancelled"
-          subtitle="Paid orders are refunded in full, unless they've been dispatched. Those will still arrive."
+          subtitle="Paid ones are refunded in full. Anything already dispatched will still arrive."
+        />
+        <ListRow
+          icon="archive-outline"
+          title="Order records are kept"
+          subtitle="By law the pharmacy keeps the items, totals, dates, status and reviewer."
         />
         <ListRow
           icon="incognito"
-          title="Orders are kept, anonymised"
-          subtitle="By law the pharmacy keeps the items, totals, dates, status and reviewer. Your name, address, tracking numbers, check-ins and notes are removed. A payment reference stays only until its payment or refund is settled."
+          title="They become anonymous"
+          subtitle="Your name, address, tracking numbers, check-ins and notes are removed. Payment references go once they're settled."
         />
       </ListCard>
     </>

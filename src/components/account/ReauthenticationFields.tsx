@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
+import { Card } from '../Card';
 import { SegmentedControl, type SegmentOption } from '../SegmentedControl';
 import { PasswordField } from './PasswordField';
 import { ReauthenticationCodeField } from './ReauthenticationCodeField';
@@ -23,7 +24,7 @@ export function ReauthenticationFields({
     return <Banner tone="primary" title="We've confirmed it's you" />;
   }
   return (
-    <>
+    <Card>
       <AppText variant="label">{METHOD_LABEL}</AppText>
       <SegmentedControl
         accessibilityLabel={METHOD_LABEL}
@@ -36,6 +37,6 @@ export function ReauthenticationFields({
       ) : (
         <ReauthenticationCodeField control={control} />
       )}
-    </>
+    </Card>
   );
 }

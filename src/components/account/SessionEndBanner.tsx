@@ -24,7 +24,7 @@ export function SessionEndBanner(): ReactNode {
         <Banner
           tone="primary"
           title="Your account has been deleted"
-          message="Its diary and photos are gone from this phone too."
+          message="Its data is gone from this phone too."
         />
       );
   }

@@ -12,6 +12,7 @@ import { Column } from '../../components/Column';
 import { FormTextField } from '../../components/FormTextField';
 import { TextLink } from '../../components/TextLink';
 import { SPACING } from '../../constants/layout';
+import { useSessionContext } from '../../context/SessionContext';
 import { useSignInForm } from '../../hooks/account/useSignInForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { SignInScreenProps } from '../../navigation/routes';
@@ -20,6 +21,9 @@ export function SignInScreen({
   navigation,
 }: SignInScreenProps<'SignIn'>): ReactNode {
   const isOnline = useIsOnline();
+  const { state } = useSessionContext();
+  const wasAccountDeleted =
+    state.status === 'signed_out' && state.endReason === 'account_deleted';
   const {
     form,
     error,
@@ -34,7 +38,7 @@ export function SignInScreen({
   return (
     <SignInLayout>
       <AppText role="heading" variant="heading">
-        Welcome back
+        {wasAccountDeleted ? 'Take care' : 'Welcome back'}
       </AppText>
       <AuthStatusBanner
         error={error}
