@@ -14,11 +14,7 @@ function getDuplicateKey(food: Food, record: CatalogRecord): string {
   if (record.isGeneric) {
     return [food.name, food.detail].join('\t');
   }
-  const hasItemCount = /^\d+ /.test(food.name);
-  const terms = record.nameTerms
-    .split(' ')
-    .slice(hasItemCount ? 1 : 0)
-    .filter(term => !/^\d+(ml|l|kg|pk)$|^\d{3}g$/.test(term));
+  const terms = record.nameTerms.split(' ');
   return [record.brandTerms, terms.sort().join('')].join('|');
 }
 

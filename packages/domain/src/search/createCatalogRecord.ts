@@ -17,6 +17,9 @@ export interface CatalogEntry {
   keywords: string;
 }
 
+const PACK_SIZE_PATTERN =
+  /^\d+ (?=[a-z]{3})| ([\d.]+ ?(ml|cl|l|kg|pk)|\d{3} ?g)\b/gi;
+
 /** Scoring takes the last term as what the food is, so "Tuna in brine" becomes "brine Tuna". */
 function moveHeadNounLast(name: string): string {
   return name.replace(/^(.+?) (?:in|with) (.+)$/i, '$2 $1');
@@ -24,7 +27,9 @@ function moveHeadNounLast(name: string): string {
 
 /** "Heinz Ketchup" by Heinz gets the same terms as "Ketchup" by Heinz. */
 function extractNameTerms(name: string, brandTerms: string[]): string[] {
-  const terms = extractTerms(moveHeadNounLast(name));
+  const terms = extractTerms(
+    moveHeadNounLast(name.replace(PACK_SIZE_PATTERN, '')),
+  );
   const termsWithoutBrand = terms.filter(term => !brandTerms.includes(term));
   return termsWithoutBrand.length > 0 ? termsWithoutBrand : terms;
 }
@@ -40,9 +45,9 @@ export function createCatalogRecord({
     extractNameTerms(name, brandTerms),
   );
   const primaryTerms = brandTerms.concat(...termsByName);
-  const keywordTerms = extractTerms(`${food.detail ?? ''} ${keywords}`).filter(
-    term => !primaryTerms.includes(term),
-  );
+  const keywordTerms = extractTerms(
+    `${food.name} ${food.detail ?? ''} ${keywords}`,
+  ).filter(term => !primaryTerms.includes(term));
   return {
     barcode: food.barcode ?? '',
     isGeneric: getFoodOrigin(food.id) === 'cofid',

@@ -1,5 +1,5 @@
 import type { FoodIndex } from './FoodIndex';
-import { findCorrections } from './spelling';
+import { findCorrections, isEstablishedTerm } from './spelling';
 
 /** The indexed terms that satisfy one query word, each with a quality in 0..1. */
 export type TermMatches = ReadonlyMap<string, number>;
@@ -31,7 +31,7 @@ export function matchTerm(
     );
   }
   const isCompleteWord =
-    term.length >= MIN_COMPLETE_WORD_LENGTH && index.isGenericTerm(term);
+    term.length >= MIN_COMPLETE_WORD_LENGTH && isEstablishedTerm(index, term);
   const prefixQuality = isCompleteWord
     ? AMBIGUOUS_PREFIX_QUALITY
     : PREFIX_QUALITY;

@@ -82,6 +82,13 @@ function correctKnownTerm(index: FoodIndex, term: string): string[] {
   ].filter(candidate => index.getFrequency(candidate) >= minFrequency);
 }
 
+export function isEstablishedTerm(index: FoodIndex, term: string): boolean {
+  return (
+    index.isGenericTerm(term) ||
+    index.getFrequency(term) > MAX_MISSPELLING_FREQUENCY
+  );
+}
+
 /** The indexed terms that `term` may be a misspelling of, each with a quality in 0..1. */
 export function findCorrections(
   index: FoodIndex,
@@ -91,8 +98,7 @@ export function findCorrections(
   if (
     term.length < MIN_CORRECTED_LENGTH ||
     /^\d/.test(term) ||
-    frequency > MAX_MISSPELLING_FREQUENCY ||
-    index.isGenericTerm(term)
+    isEstablishedTerm(index, term)
   ) {
     return [];
   }
