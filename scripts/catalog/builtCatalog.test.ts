@@ -1,13 +1,21 @@
-import { decodeCatalogFood, decodeCatalogLine, parseFoodQuery, resolveQueryAmount } from '@sorrel/domain';
+import {
+  decodeCatalogFood,
+  decodeCatalogLine,
+  parseFoodQuery,
+  resolveQueryAmount,
+} from '@sorrel/domain';
 
 import { createAddFoodSearch, readBundledLines } from './builtCatalog';
 
 const searchFoods = createAddFoodSearch();
 
 describe('the built catalog', () => {
-  it.each(['Sainsbury’s', 'SAINSBURYS'])('gives %s the results of "Sainsbury\'s"', query => {
-    expect(searchFoods(query)).toEqual(searchFoods("Sainsbury's"));
-  });
+  it.each(['Sainsbury’s', 'SAINSBURYS'])(
+    'gives %s the results of "Sainsbury\'s"',
+    query => {
+      expect(searchFoods(query)).toEqual(searchFoods("Sainsbury's"));
+    },
+  );
 
   it.each([
     ['creme fraiche', { name: 'Crème fraîche' }],
@@ -21,7 +29,9 @@ describe('the built catalog', () => {
   });
 
   it('lists one of the products that share a name and brand', () => {
-    const foods = searchFoods('weetabix').filter(({ name, brand }) => name === 'Weetabix' && brand === 'Weetabix');
+    const foods = searchFoods('weetabix').filter(
+      ({ name, brand }) => name === 'Weetabix' && brand === 'Weetabix',
+    );
 
     expect(foods.map(food => food.barcode)).toEqual(['5010029000016']);
   });
@@ -37,12 +47,19 @@ describe('the built catalog', () => {
     const { amount } = parseFoodQuery(query);
 
     expect(food?.name).toBe(expectedName);
-    expect(food && amount && resolveQueryAmount(amount, food)?.grams).toBe(expectedGrams);
+    expect(food && amount && resolveQueryAmount(amount, food)?.grams).toBe(
+      expectedGrams,
+    );
   });
 
   it('bundles at least 400 generic foods with portions', () => {
-    const foods = readBundledLines().map(decodeCatalogLine).filter(record => record.isGeneric).map(decodeCatalogFood);
+    const foods = readBundledLines()
+      .map(decodeCatalogLine)
+      .filter(record => record.isGeneric)
+      .map(decodeCatalogFood);
 
-    expect(foods.filter(food => food.portions.length > 0).length).toBeGreaterThanOrEqual(400);
+    expect(
+      foods.filter(food => food.portions.length > 0).length,
+    ).toBeGreaterThanOrEqual(400);
   });
 });

@@ -14,24 +14,35 @@ beforeAll(async () => {
 
 describe('searchFoods', () => {
   it('returns the 50 most relevant foods', async () => {
-    const { foods } = await server.call(searchFoodsCallable, patient, { query: 'porridge oats' });
+    const { foods } = await server.call(searchFoodsCallable, patient, {
+      query: 'porridge oats',
+    });
 
     expect(foods).toHaveLength(50);
     expect(foods[0]?.id).toBe('cofid-11-788');
   });
 
   it('finds a product that is not on the phone', async () => {
-    const { foods } = await server.call(searchFoodsCallable, patient, { query: 'costcutter beef patty' });
+    const { foods } = await server.call(searchFoodsCallable, patient, {
+      query: 'costcutter beef patty',
+    });
 
     expect(foods[0]?.barcode).toBe('5060035760862');
   });
 
-  it.each(['', 'a'.repeat(101)])('refuses an empty or oversized query (%#)', async query => {
-    await expect(server.call(searchFoodsCallable, patient, { query })).rejects.toMatchObject({ reason: 'invalid_input', field: 'query' });
-  });
+  it.each(['', 'a'.repeat(101)])(
+    'refuses an empty or oversized query (%#)',
+    async query => {
+      await expect(
+        server.call(searchFoodsCallable, patient, { query }),
+      ).rejects.toMatchObject({ reason: 'invalid_input', field: 'query' });
+    },
+  );
 
   it('refuses a caller who is not signed in', async () => {
-    await expect(server.call(searchFoodsCallable, null, { query: 'oats' })).rejects.toMatchObject({ reason: 'unauthenticated' });
+    await expect(
+      server.call(searchFoodsCallable, null, { query: 'oats' }),
+    ).rejects.toMatchObject({ reason: 'unauthenticated' });
   });
 });
 
@@ -41,29 +52,41 @@ describe('lookupBarcode', () => {
     ['0898999000022', 'Coconut Water'],
     ['0000001318180', 'Multiseed Wholemeal Farmhouse Loaf'],
   ])('finds %s', async (barcode, name) => {
-    const { food } = await server.call(lookupBarcodeCallable, patient, { barcode });
+    const { food } = await server.call(lookupBarcodeCallable, patient, {
+      barcode,
+    });
 
     expect(food).toMatchObject({ barcode, name });
   });
 
   it("makes the label's serving the default portion", async () => {
-    const { food } = await server.call(lookupBarcodeCallable, patient, { barcode: '5010029000016' });
+    const { food } = await server.call(lookupBarcodeCallable, patient, {
+      barcode: '5010029000016',
+    });
 
     expect(food?.portions[0]).toEqual({ label: 'serving', grams: 38 });
   });
 
   it('finds a duplicate product that search hides', async () => {
-    const { food } = await server.call(lookupBarcodeCallable, patient, { barcode: '5010029000801' });
+    const { food } = await server.call(lookupBarcodeCallable, patient, {
+      barcode: '5010029000801',
+    });
 
     expect(food?.id).toBe('off-5010029000801');
   });
 
   it('returns null for an unknown barcode', async () => {
-    expect(await server.call(lookupBarcodeCallable, patient, { barcode: '5012345678900' })).toEqual({ food: null });
+    expect(
+      await server.call(lookupBarcodeCallable, patient, {
+        barcode: '5012345678900',
+      }),
+    ).toEqual({ food: null });
   });
 
   it('refuses a barcode that is not normalized', async () => {
-    await expect(server.call(lookupBarcodeCallable, patient, { barcode: '01318180' })).rejects.toMatchObject({ reason: 'invalid_input', field: 'barcode' });
+    await expect(
+      server.call(lookupBarcodeCallable, patient, { barcode: '01318180' }),
+    ).rejects.toMatchObject({ reason: 'invalid_input', field: 'barcode' });
   });
 });
 
@@ -73,6 +96,8 @@ describe('food shards', () => {
   });
 
   it('fails on a missing shard', async () => {
-    await expect(fetchShardLines(firestore, 'missing')).rejects.toThrow('foodShards/missing has no gzippedLines');
+    await expect(fetchShardLines(firestore, 'missing')).rejects.toThrow(
+      'foodShards/missing has no gzippedLines',
+    );
   });
 });

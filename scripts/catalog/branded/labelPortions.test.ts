@@ -2,7 +2,13 @@ import { createTestFood } from '../../../tests/support/testFoods';
 import { deriveLabelPortions, type LabelSizes } from './labelPortions';
 
 function derivePortions(sizes: Partial<LabelSizes>) {
-  const portions = deriveLabelPortions(createTestFood({}), { servingQuantity: null, servingText: '', packQuantity: null, packText: '', ...sizes });
+  const portions = deriveLabelPortions(createTestFood({}), {
+    servingQuantity: null,
+    servingText: '',
+    packQuantity: null,
+    packText: '',
+    ...sizes,
+  });
   return portions.map(({ label, grams }) => `${label} ${grams}`);
 }
 
@@ -18,16 +24,26 @@ describe('deriveLabelPortions', () => {
     ['1 slice of pizza', 90, ['slice 90']],
     ['1 portion (100 g)', 100, []],
     ['1 tsp (50 g)', 50, []],
-  ])('reads the serving "%s"', (servingText, servingQuantity, expectedPortions) => {
-    expect(derivePortions({ servingText, servingQuantity })).toEqual(expectedPortions);
-  });
+  ])(
+    'reads the serving "%s"',
+    (servingText, servingQuantity, expectedPortions) => {
+      expect(derivePortions({ servingText, servingQuantity })).toEqual(
+        expectedPortions,
+      );
+    },
+  );
 
   it('lists the pack after the serving', () => {
-    expect(derivePortions({ servingQuantity: 40, packQuantity: 500 })).toEqual(['serving 40', 'pack 500']);
+    expect(derivePortions({ servingQuantity: 40, packQuantity: 500 })).toEqual([
+      'serving 40',
+      'pack 500',
+    ]);
   });
 
   it('uses one item of a multipack', () => {
-    expect(derivePortions({ packQuantity: 150, packText: '6 x 25 g' })).toEqual(['single pack 25']);
+    expect(derivePortions({ packQuantity: 150, packText: '6 x 25 g' })).toEqual(
+      ['single pack 25'],
+    );
   });
 
   it('does not make a family pack the default portion', () => {

@@ -3,16 +3,43 @@ import { BuildReport } from '../BuildReport';
 import { readProducts } from './readProducts';
 
 const VALID_ROW = {
-  code: '5010029000016', name: 'Wheat biscuits', brand: 'Weetabix', kcal_100g: '354', protein_100g: '11', carbohydrate_100g: '68',
-  fat_100g: '2', fibre_100g: '10', alcohol_100g: '', serving_quantity: '', serving_size: '', pack_quantity: '', pack_size: '', is_liquid: '0', scan_count: '1',
+  code: '5010029000016',
+  name: 'Wheat biscuits',
+  brand: 'Weetabix',
+  kcal_100g: '354',
+  protein_100g: '11',
+  carbohydrate_100g: '68',
+  fat_100g: '2',
+  fibre_100g: '10',
+  alcohol_100g: '',
+  serving_quantity: '',
+  serving_size: '',
+  pack_quantity: '',
+  pack_size: '',
+  is_liquid: '0',
+  scan_count: '1',
 };
-const NO_NUTRIENTS = { protein_100g: '0', carbohydrate_100g: '0', fat_100g: '0', fibre_100g: '0' };
+const NO_NUTRIENTS = {
+  protein_100g: '0',
+  carbohydrate_100g: '0',
+  fat_100g: '0',
+  fibre_100g: '0',
+};
 
-function readRow(overrides: Partial<typeof VALID_ROW>, codesWithoutLabelFibre: string[] = []) {
+function readRow(
+  overrides: Partial<typeof VALID_ROW>,
+  codesWithoutLabelFibre: string[] = [],
+) {
   const row = { ...VALID_ROW, ...overrides };
-  const filePath = writeTemporaryFile(`${Object.keys(row).join()}\n${Object.values(row).join()}`);
+  const filePath = writeTemporaryFile(
+    `${Object.keys(row).join()}\n${Object.values(row).join()}`,
+  );
   const report = new BuildReport();
-  const [product] = readProducts(filePath, new Set(codesWithoutLabelFibre), report);
+  const [product] = readProducts(
+    filePath,
+    new Set(codesWithoutLabelFibre),
+    report,
+  );
   return { food: product?.food, report };
 }
 
@@ -33,7 +60,12 @@ describe('readProducts', () => {
   });
 
   it('keeps a spirit whose energy comes from alcohol', () => {
-    const { food } = readRow({ ...NO_NUTRIENTS, name: 'Gin', kcal_100g: '222', alcohol_100g: '40' });
+    const { food } = readRow({
+      ...NO_NUTRIENTS,
+      name: 'Gin',
+      kcal_100g: '222',
+      alcohol_100g: '40',
+    });
 
     expect(food?.per100g.kcal).toBe(222);
   });
@@ -43,7 +75,10 @@ describe('readProducts', () => {
   });
 
   it('keeps the source code in the id and normalizes the barcode', () => {
-    expect(readRow({ code: '01318180' }).food).toMatchObject({ id: 'off-01318180', barcode: '0000001318180' });
+    expect(readRow({ code: '01318180' }).food).toMatchObject({
+      id: 'off-01318180',
+      barcode: '0000001318180',
+    });
   });
 
   it('removes an in-store barcode', () => {

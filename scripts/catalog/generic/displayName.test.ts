@@ -9,7 +9,11 @@ describe('deriveDisplayName', () => {
     ['Peas, frozen, raw', 'Peas', 'Frozen, raw'],
     ['Melon, watermelon, flesh only', 'Watermelon', null],
     ['Tomatoes, stuffed with rice', 'Tomatoes stuffed with rice', null],
-    ['Bananas, raw, flesh only, weighed with skin', 'Bananas', 'Raw, weighed with skin'],
+    [
+      'Bananas, raw, flesh only, weighed with skin',
+      'Bananas',
+      'Raw, weighed with skin',
+    ],
   ])('rewords "%s"', (sourceName, name, detail) => {
     expect(deriveDisplayName(sourceName)).toEqual({ name, detail });
   });

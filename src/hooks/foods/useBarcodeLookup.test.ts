@@ -14,21 +14,32 @@ async function lookUpOffline(barcode: string, ownFoods: Food[] = []) {
 }
 
 async function startServerLookup() {
-  const { result, server, platform } = await renderFoodHook(useBarcodeLookup, []);
+  const { result, server, platform } = await renderFoodHook(
+    useBarcodeLookup,
+    [],
+  );
   const lookup = result.current(OTHER_BARCODE);
-  await waitFor(() => expect(server.requests).toEqual([{ barcode: OTHER_BARCODE }]));
+  await waitFor(() =>
+    expect(server.requests).toEqual([{ barcode: OTHER_BARCODE }]),
+  );
   return { lookup, server, platform };
 }
 
 describe('useBarcodeLookup', () => {
   it('finds a bundled product offline', async () => {
-    expect(await lookUpOffline(BUNDLED_BARCODE)).toMatchObject({ status: 'found', food: { name: 'Weetabix' } });
+    expect(await lookUpOffline(BUNDLED_BARCODE)).toMatchObject({
+      status: 'found',
+      food: { name: 'Weetabix' },
+    });
   });
 
   it('prefers a custom food to the bundled product', async () => {
     const food = createTestFood({ id: 'custom-1', barcode: BUNDLED_BARCODE });
 
-    expect(await lookUpOffline(BUNDLED_BARCODE, [food])).toEqual({ status: 'found', food });
+    expect(await lookUpOffline(BUNDLED_BARCODE, [food])).toEqual({
+      status: 'found',
+      food,
+    });
   });
 
   it('reports offline for a product that is not on the phone', async () => {

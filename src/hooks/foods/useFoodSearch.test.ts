@@ -9,14 +9,19 @@ const SERVER_FOOD = createTestFood({ id: 'off-1', name: 'Porridge bar' });
 
 /** Resolves once the local rows show and the server has the request. */
 async function renderSearch(query: string) {
-  const hook = await renderFoodHook((text: string) => useFoodSearch(text, NO_OWN_FOODS), query);
+  const hook = await renderFoodHook(
+    (text: string) => useFoodSearch(text, NO_OWN_FOODS),
+    query,
+  );
   await waitFor(() => expect(hook.result.current.groups).not.toEqual([]));
   await waitFor(() => expect(hook.server.requests).toHaveLength(1));
   return {
     ...hook,
     listGroupKinds: () => hook.result.current.groups.map(group => group.kind),
-    waitForStatus: (status: string) => waitFor(() => expect(hook.result.current.status).toBe(status)),
-    waitForRequestCount: (count: number) => waitFor(() => expect(hook.server.requests).toHaveLength(count)),
+    waitForStatus: (status: string) =>
+      waitFor(() => expect(hook.result.current.status).toBe(status)),
+    waitForRequestCount: (count: number) =>
+      waitFor(() => expect(hook.server.requests).toHaveLength(count)),
   };
 }
 
@@ -44,7 +49,10 @@ describe('useFoodSearch', () => {
     server.answerOldestCall({ foods: [SERVER_FOOD] });
     await waitForStatus('complete');
 
-    expect(result.current.groups).toEqual([...localGroups, { kind: 'more', foods: [SERVER_FOOD] }]);
+    expect(result.current.groups).toEqual([
+      ...localGroups,
+      { kind: 'more', foods: [SERVER_FOOD] },
+    ]);
   });
 
   it('sends the food without its amount', async () => {
@@ -65,7 +73,8 @@ describe('useFoodSearch', () => {
   });
 
   it('discards a slow response to an earlier query', async () => {
-    const { rerender, server, listGroupKinds, waitForRequestCount } = await renderSearch('por');
+    const { rerender, server, listGroupKinds, waitForRequestCount } =
+      await renderSearch('por');
 
     rerender('porridge');
     server.answerOldestCall({ foods: [SERVER_FOOD] });
@@ -84,7 +93,13 @@ describe('useFoodSearch', () => {
   });
 
   it('completes a failed search on retry', async () => {
-    const { result, server, listGroupKinds, waitForStatus, waitForRequestCount } = await renderSearch('porridge');
+    const {
+      result,
+      server,
+      listGroupKinds,
+      waitForStatus,
+      waitForRequestCount,
+    } = await renderSearch('porridge');
     server.failOldestCall();
     await waitForStatus('failed');
 
@@ -97,7 +112,8 @@ describe('useFoodSearch', () => {
   });
 
   it('repeats a failed search when the connection returns', async () => {
-    const { platform, server, waitForStatus, waitForRequestCount } = await renderSearch('porridge');
+    const { platform, server, waitForStatus, waitForRequestCount } =
+      await renderSearch('porridge');
     server.failOldestCall();
     await waitForStatus('failed');
 

@@ -27,7 +27,14 @@ describe('normalizeBarcode', () => {
     expect(normalizeBarcode('01234565')).toBe('0000001234565');
   });
 
-  it.each(['', '5010029000017', '501002900', '50100290000ab', '00000000', '15010029000016'])('rejects "%s"', code => {
+  it.each([
+    '',
+    '5010029000017',
+    '501002900',
+    '50100290000ab',
+    '00000000',
+    '15010029000016',
+  ])('rejects "%s"', code => {
     expect(normalizeBarcode(code)).toBeNull();
   });
 });

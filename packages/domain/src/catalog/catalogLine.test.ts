@@ -8,7 +8,11 @@ const food = createTestFood({
   barcode: '5010029000016',
   portions: [{ label: 'pot', grams: 150 }],
 });
-const lines = [encodeCatalogLine(createCatalogRecord({ food, popularity: 1, aliases: [], keywords: '' }))];
+const lines = [
+  encodeCatalogLine(
+    createCatalogRecord({ food, popularity: 1, aliases: [], keywords: '' }),
+  ),
+];
 
 describe('findCatalogFoodByBarcode', () => {
   it('restores a food whose name contains the separators', () => {

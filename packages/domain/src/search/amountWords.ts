@@ -26,7 +26,7 @@ const GRAMS_BY_UNIT = new Map(
 const PORTION_WORDS =
   `bag ball bar bottle bowl can clove cup fillet glass handful
   large measure medium mug pack piece pint pot rasher sachet scoop serving slice
-  small splash square stick tablespoon teaspoon tub`.split(/\s+/);
+  small splash square stick tablespoon teaspoon thick thin tub`.split(/\s+/);
 
 const PORTION_WORDS_BY_SPELLING = new Map([
   ...PORTION_WORDS.map((word): [string, string] => [word, word]),

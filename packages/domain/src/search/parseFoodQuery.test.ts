@@ -17,7 +17,10 @@ describe('parseFoodQuery', () => {
     ['2 x 125g yogurt', 'yogurt', 250],
     ['150g', '', 150],
   ])('reads the weight in "%s"', (query, searchText, grams) => {
-    expect(parseFoodQuery(query)).toEqual({ searchText, amount: { kind: 'weight', grams } });
+    expect(parseFoodQuery(query)).toEqual({
+      searchText,
+      amount: { kind: 'weight', grams },
+    });
   });
 
   it.each([
@@ -38,12 +41,27 @@ describe('parseFoodQuery', () => {
     ['2 cheese sandwiches', 'cheese sandwiches', 2, []],
     ['a cheese sandwich', 'cheese sandwich', 1, []],
   ])('reads the count in "%s"', (query, searchText, count, portionWords) => {
-    expect(parseFoodQuery(query)).toEqual({ searchText, amount: { kind: 'count', count, portionWords } });
+    expect(parseFoodQuery(query)).toEqual({
+      searchText,
+      amount: { kind: 'count', count, portionWords },
+    });
   });
 
   it.each([
-    '7up', '7 up', '0% yogurt', '5 % mince', 'half fat cheddar', 'quarter pounder', 'four cheese pizza', '1000 island dressing',
-    '20g protein yogurt', 'kingsmill 50/50', 'omega 3', 'pot noodle', 'cheese slices', 'ten',
+    '7up',
+    '7 up',
+    '0% yogurt',
+    '5 % mince',
+    'half fat cheddar',
+    'quarter pounder',
+    'four cheese pizza',
+    '1000 island dressing',
+    '20g protein yogurt',
+    'kingsmill 50/50',
+    'omega 3',
+    'pot noodle',
+    'cheese slices',
+    'ten',
   ])('finds no amount in "%s"', query => {
     expect(parseFoodQuery(query)).toEqual({ searchText: query, amount: null });
   });

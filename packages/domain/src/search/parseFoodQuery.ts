@@ -1,23 +1,10 @@
 import { roundDecimal } from '../text';
-import {
-  parseNumberWord,
-  parsePortionWord,
-  parseUnitGrams,
-} from './amountWords';
-
-export type QueryAmount =
-  | { kind: 'weight'; grams: number }
-  /** `portionWords` is ["large", "slice"] in "2 large slices", and empty in "2 eggs". */
-  | { kind: 'count'; count: number; portionWords: string[] };
+import { parsePortionWord, parseUnitGrams } from './amountWords';
+import { readLeadingAmount, type QueryAmount } from './readLeadingAmount';
 
 export interface FoodQuery {
   searchText: string;
   amount: QueryAmount | null;
-}
-
-interface LeadingAmount {
-  amount: QueryAmount;
-  remainingWords: string[];
 }
 
 export const MAX_SEARCH_TEXT_LENGTH = 100;
@@ -25,95 +12,44 @@ export const MAX_SEARCH_TEXT_LENGTH = 100;
 const MAX_BARE_COUNT = 49;
 const MAX_TRAILING_AMOUNT_WORDS = 3;
 const MAX_PROTEIN_CLAIM_G = 25;
-const FILLER_WORDS = new Set(['a', 'an', 'of', 'x']);
 /** What follows a number that is part of a name: "half fat cheddar", "7 up". */
 const NUMBERED_NAME_PATTERN =
-  /^(fat|pounders?|up|in|cal|day)\b|^(bean|cheese|grain|seed|spice)( .*[^s])?$/;
+  /^%|^(fat|percent|pounders?|up|in|cal|day)\b|^(bean|cheese|grain|seed|spice)( .*[^s])?$/;
 /** What follows a weight that is part of a name: "20g protein yogurt". */
 const WEIGHT_CLAIM_PATTERN = /^protein\b(?! powder)/;
 
-function splitQuery(query: string): string[] {
+function normalizeQuery(query: string): string {
   return query
     .replace(/([¼½¾⅓⅔])/g, ' $1 ')
+    .replace(/´/g, "'")
     .normalize('NFKC')
     .toLowerCase()
     .replace(/⁄/g, '/')
     .replace(/×/g, ' x ')
     .replace(/[()]|[,.](?!\d)/g, ' ')
-    .replace(/\bx(?=\d)/g, 'x ')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+function isAmountSuffix(suffix: string): boolean {
+  return (
+    suffix === 'x' ||
+    parseUnitGrams(suffix) !== null ||
+    parsePortionWord(suffix) !== null
+  );
+}
+
+/** Splits at spaces and within "150g" or "x2", but not within "7up". */
+function splitQuery(text: string): string[] {
+  return text
+    .replace(/(\b|\d)x(?=\d)/g, '$1 x ')
     .replace(
       /(\d)([a-z]+)\b/g,
-      (text: string, digit: string, suffix: string) =>
-        suffix === 'x' ||
-        parseUnitGrams(suffix) !== null ||
-        parsePortionWord(suffix) !== null
-          ? `${digit} ${suffix}`
-          : text,
+      (match: string, digit: string, suffix: string) =>
+        isAmountSuffix(suffix) ? `${digit} ${suffix}` : match,
     )
-    .slice(0, MAX_SEARCH_TEXT_LENGTH)
-    .split(/\s+/)
+    .split(' ')
     .filter(word => word !== '');
-}
-
-function skipFillerWords(words: string[]): string[] {
-  const index = words.findIndex(word => !FILLER_WORDS.has(word));
-  return index === -1 ? [] : words.slice(index);
-}
-
-/** Reads "2", "1 1/2", "one and a half" or "a quarter" from the start of `words`. */
-function readNumber(
-  words: string[],
-): { value: number; wordCount: number } | null {
-  const [first = '', second = ''] = words;
-  const value = parseNumberWord(first);
-  if (value === null) {
-    return null;
-  }
-  if (words.slice(1, 4).join(' ') === 'and a half') {
-    return { value: value + 0.5, wordCount: 4 };
-  }
-  const fraction = parseNumberWord(second) ?? 1;
-  if (fraction < 1 && second.includes('/')) {
-    return { value: value + fraction, wordCount: 2 };
-  }
-  return fraction < 1 && first === 'a'
-    ? { value: fraction, wordCount: 2 }
-    : { value, wordCount: 1 };
-}
-
-function readLeadingAmount(words: string[]): LeadingAmount | null {
-  const number = readNumber(words);
-  const unitWords = skipFillerWords(words.slice(number?.wordCount ?? 0));
-  const unitGrams = parseUnitGrams(unitWords[0] ?? '');
-  if (number !== null && unitGrams !== null) {
-    return {
-      amount: {
-        kind: 'weight',
-        grams: roundDecimal(number.value * unitGrams, 1),
-      },
-      remainingWords: skipFillerWords(unitWords.slice(1)),
-    };
-  }
-
-  const portionWords: string[] = [];
-  for (const portionWord of unitWords.map(parsePortionWord)) {
-    if (portionWord === null) {
-      break;
-    }
-    portionWords.push(portionWord);
-  }
-  const followingWords = unitWords.slice(portionWords.length);
-  // Without a number, only "of" marks an amount: "pot of yogurt", but not "pot noodle".
-  if (
-    number === null &&
-    (portionWords.length === 0 || followingWords[0] !== 'of')
-  ) {
-    return null;
-  }
-  return {
-    amount: { kind: 'count', count: number?.value ?? 1, portionWords },
-    remainingWords: skipFillerWords(followingWords),
-  };
 }
 
 function isPartOfName(amount: QueryAmount, followingText: string): boolean {
@@ -139,7 +75,7 @@ function parseAmountBeforeFood(words: string[]): FoodQuery | null {
     return null;
   }
   const searchText = leading.remainingWords.join(' ');
-  return isPartOfName(leading.amount, searchText)
+  return words[0] !== 'a' && isPartOfName(leading.amount, searchText)
     ? null
     : { searchText, amount: leading.amount };
 }
@@ -169,14 +105,32 @@ function parseAmountAfterFood(words: string[]): FoodQuery | null {
   return null;
 }
 
+/** A weight is for each item in "2 x 125g yogurt", and for all of them in "2 eggs 120g". */
+function mergeCountAndWeight(foodQuery: FoodQuery): FoodQuery {
+  const { amount, searchText } = foodQuery;
+  if (amount?.kind !== 'count') {
+    return foodQuery;
+  }
+  const words = searchText.split(' ');
+  const itemQuery = parseAmountBeforeFood(words);
+  if (itemQuery?.amount?.kind === 'weight') {
+    const grams = roundDecimal(amount.count * itemQuery.amount.grams, 1);
+    return {
+      searchText: itemQuery.searchText,
+      amount: { kind: 'weight', grams },
+    };
+  }
+  const totalQuery = parseAmountAfterFood(words);
+  return totalQuery?.amount?.kind === 'weight' ? totalQuery : foodQuery;
+}
+
 /** Separates the food from an amount typed before or after it. */
 export function parseFoodQuery(query: string): FoodQuery {
-  const words = splitQuery(query);
-  return (
+  const text = normalizeQuery(query);
+  const words = splitQuery(text);
+  const { searchText, amount } = mergeCountAndWeight(
     parseAmountBeforeFood(words) ??
-    parseAmountAfterFood(words) ?? {
-      searchText: words.join(' '),
-      amount: null,
-    }
+      parseAmountAfterFood(words) ?? { searchText: text, amount: null },
   );
+  return { searchText: searchText.slice(0, MAX_SEARCH_TEXT_LENGTH), amount };
 }

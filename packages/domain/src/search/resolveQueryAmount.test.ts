@@ -2,21 +2,39 @@ import { createTestFood } from '../../../../tests/support/testFoods';
 import { resolveQueryAmount } from './resolveQueryAmount';
 
 function createFoodWithPortions(labels: string[]) {
-  return createTestFood({ portions: labels.map(label => ({ label, grams: 33 })) });
+  return createTestFood({
+    portions: labels.map(label => ({ label, grams: 33 })),
+  });
 }
 
 describe('resolveQueryAmount', () => {
   it('uses a weight as typed', () => {
-    expect(resolveQueryAmount({ kind: 'weight', grams: 150 }, createFoodWithPortions([]))).toEqual({
-      quantityType: 'grams', quantity: 150, portionLabel: null, grams: 150,
+    expect(
+      resolveQueryAmount(
+        { kind: 'weight', grams: 150 },
+        createFoodWithPortions([]),
+      ),
+    ).toEqual({
+      quantityType: 'grams',
+      quantity: 150,
+      portionLabel: null,
+      grams: 150,
     });
   });
 
   it('multiplies the portion by the count', () => {
     const food = createFoodWithPortions(['medium slice']);
 
-    expect(resolveQueryAmount({ kind: 'count', count: 2, portionWords: ['slice'] }, food)).toEqual({
-      quantityType: 'portion', quantity: 2, portionLabel: 'medium slice', grams: 66,
+    expect(
+      resolveQueryAmount(
+        { kind: 'count', count: 2, portionWords: ['slice'] },
+        food,
+      ),
+    ).toEqual({
+      quantityType: 'portion',
+      quantity: 2,
+      portionLabel: 'medium slice',
+      grams: 66,
     });
   });
 
@@ -31,11 +49,17 @@ describe('resolveQueryAmount', () => {
     [1, ['piece'], ['medium slice'], 'medium slice'],
     [1, ['serving'], ['half a can', 'can'], 'half a can'],
     [1, [], ['serving', 'pack'], 'serving'],
-  ])('resolves %s %j among %j to "%s"', (count, portionWords, labels, expectedLabel) => {
-    const amount = resolveQueryAmount({ kind: 'count', count, portionWords }, createFoodWithPortions(labels));
+  ])(
+    'resolves %s %j among %j to "%s"',
+    (count, portionWords, labels, expectedLabel) => {
+      const amount = resolveQueryAmount(
+        { kind: 'count', count, portionWords },
+        createFoodWithPortions(labels),
+      );
 
-    expect(amount?.portionLabel).toBe(expectedLabel);
-  });
+      expect(amount?.portionLabel).toBe(expectedLabel);
+    },
+  );
 
   it.each([
     [2, ['slice'], ['serving']],
@@ -44,6 +68,11 @@ describe('resolveQueryAmount', () => {
     [6, [], ['serving', 'pack']],
     [10, [], ['handful']],
   ])('returns null for %s %j among %j', (count, portionWords, labels) => {
-    expect(resolveQueryAmount({ kind: 'count', count, portionWords }, createFoodWithPortions(labels))).toBeNull();
+    expect(
+      resolveQueryAmount(
+        { kind: 'count', count, portionWords },
+        createFoodWithPortions(labels),
+      ),
+    ).toBeNull();
   });
 });

@@ -5,7 +5,7 @@ import {
 } from '../diary';
 import type { Food, Portion } from '../nutrition';
 import { roundDecimal } from '../text';
-import type { QueryAmount } from './parseFoodQuery';
+import type { QueryAmount } from './readLeadingAmount';
 
 /** In "10 grapes" the count is of grapes, not of these. */
 const BULK_LABEL_PATTERN = /\b(handful|serving)$/;
@@ -31,11 +31,16 @@ function findItemPortion(
   portions: Portion[],
   count: number,
 ): Portion | undefined {
-  const items = portions.filter(({ label }) => !BULK_LABEL_PATTERN.test(label));
+  // A pack that is not the default portion holds several items.
+  const items = portions.filter(
+    ({ label }, index) =>
+      !BULK_LABEL_PATTERN.test(label) &&
+      (label !== 'pack' || index === 0 || count < 1),
+  );
   // "Half a pizza" is not half of a slice, and "2 rice" is not two spoonfuls.
   const partPattern = count < 1 ? /(slice|spoon|cup)$/ : /(spoon|^cup)$/;
   const wholeItem = items.find(({ label }) => !partPattern.test(label));
-  return wholeItem ?? (count < 1 ? undefined : portions[0]);
+  return wholeItem ?? (count === 1 ? portions[0] : undefined);
 }
 
 function findNamedPortion(

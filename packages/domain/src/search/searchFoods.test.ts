@@ -3,7 +3,11 @@ import type { Food } from '../nutrition';
 import { createCatalogRecord } from './createCatalogRecord';
 import { buildFoodIndex } from './FoodIndex';
 import { buildOwnFoodIndex } from './ownFoods';
-import { appendServerFoods, searchCatalog, searchLocalFoods } from './searchFoods';
+import {
+  appendServerFoods,
+  searchCatalog,
+  searchLocalFoods,
+} from './searchFoods';
 
 function createGenericFood(name: string, detail: string | null = null) {
   return createTestFood({ id: `cofid-${name}`, name, detail });
@@ -18,7 +22,18 @@ function createRecord(food: Food, popularity = 0.8, aliases: string[] = []) {
 }
 
 const BAKED_POTATO = createGenericFood('Baked potato');
-const GENERIC_NAMES = ['Banana bread', 'Banana', 'Milk chocolate', 'Chocolate milk', 'Chickpeas', 'Ice cream', 'Mango', 'Mozzarella', 'Pear', 'Peas'];
+const GENERIC_NAMES = [
+  'Banana bread',
+  'Banana',
+  'Milk chocolate',
+  'Chocolate milk',
+  'Chickpeas',
+  'Ice cream',
+  'Mango',
+  'Mozzarella',
+  'Pear',
+  'Peas',
+];
 const RECORDS = [
   ...GENERIC_NAMES.map(name => createRecord(createGenericFood(name))),
   createRecord(BAKED_POTATO, 0.8, ['jacket potato']),
@@ -50,54 +65,84 @@ describe('searchLocalFoods', () => {
   });
 
   it('lists generic foods before products for a plain query', () => {
-    expect(searchGroups('banana').map(group => group.kind)).toEqual(['generic', 'branded']);
+    expect(searchGroups('banana').map(group => group.kind)).toEqual([
+      'generic',
+      'branded',
+    ]);
   });
 
   it('orders equally relevant products by popularity', () => {
-    expect(searchGroups('banana')[1]?.foods.map(food => food.brand)).toEqual(['Tesco', 'Asda']);
+    expect(searchGroups('banana')[1]?.foods.map(food => food.brand)).toEqual([
+      'Tesco',
+      'Asda',
+    ]);
   });
 
   it("lists only a brand's products when the query names it", () => {
-    expect(searchGroups('asda banana')).toEqual([{ kind: 'branded', foods: [createProduct('Asda', 'Bananas')] }]);
+    expect(searchGroups('asda banana')).toEqual([
+      { kind: 'branded', foods: [createProduct('Asda', 'Bananas')] },
+    ]);
   });
 
   it('does not correct a word that is frequent in the whole catalog', () => {
     const partialIndex = buildFoodIndex(RECORDS);
     partialIndex.setFrequency('tango', 70);
 
-    expect(searchLocalFoods(partialIndex, buildOwnFoodIndex([]), 'tango')).toEqual([]);
+    expect(
+      searchLocalFoods(partialIndex, buildOwnFoodIndex([]), 'tango'),
+    ).toEqual([]);
   });
 
-  it.each(['', '   ', '🍌', '(*)', 'zzqqxx'])('finds nothing for "%s"', text => {
-    expect(searchGroups(text)).toEqual([]);
-  });
+  it.each(['', '   ', '🍌', '(*)', 'zzqqxx'])(
+    'finds nothing for "%s"',
+    text => {
+      expect(searchGroups(text)).toEqual([]);
+    },
+  );
 });
 
 describe('searchLocalFoods with own foods', () => {
-  const smoothie = createTestFood({ id: 'custom-1', name: 'Mum’s banana smoothie' });
-
-  it.each(['banana', 'bannana', 'mums smoo'])('lists a custom food first for "%s"', text => {
-    expect(searchGroups(text, [smoothie])[0]).toEqual({ kind: 'own', foods: [smoothie] });
+  const smoothie = createTestFood({
+    id: 'custom-1',
+    name: 'Mum’s banana smoothie',
   });
+
+  it.each(['banana', 'bannana', 'mums smoo'])(
+    'lists a custom food first for "%s"',
+    text => {
+      expect(searchGroups(text, [smoothie])[0]).toEqual({
+        kind: 'own',
+        foods: [smoothie],
+      });
+    },
+  );
 
   it('finds a custom food named in another script', () => {
     const soup = createTestFood({ id: 'custom-2', name: 'Борщ' });
 
-    expect(searchGroups('борщ', [soup])).toEqual([{ kind: 'own', foods: [soup] }]);
+    expect(searchGroups('борщ', [soup])).toEqual([
+      { kind: 'own', foods: [soup] },
+    ]);
   });
 
   it('lists once a catalog food that is both favourite and recent', () => {
-    expect(searchGroups('potato', [BAKED_POTATO, { ...BAKED_POTATO }])).toEqual([{ kind: 'own', foods: [BAKED_POTATO] }]);
+    expect(searchGroups('potato', [BAKED_POTATO, { ...BAKED_POTATO }])).toEqual(
+      [{ kind: 'own', foods: [BAKED_POTATO] }],
+    );
   });
 
   it("finds an own food by the catalog's alias", () => {
-    expect(searchGroups('jacket', [BAKED_POTATO])).toEqual([{ kind: 'own', foods: [BAKED_POTATO] }]);
+    expect(searchGroups('jacket', [BAKED_POTATO])).toEqual([
+      { kind: 'own', foods: [BAKED_POTATO] },
+    ]);
   });
 
   it('ignores an own food that matches only in its detail', () => {
     const tea = createGenericFood('Tea', 'With milk');
 
-    expect(searchGroups('milk', [tea]).map(group => group.kind)).toEqual(['generic']);
+    expect(searchGroups('milk', [tea]).map(group => group.kind)).toEqual([
+      'generic',
+    ]);
   });
 });
 
@@ -107,7 +152,9 @@ describe('searchCatalog', () => {
     ['peas no butter', ['Peas']],
     ['alphonso mango', ['Mango']],
   ])('falls back to parts of "%s"', (text, expectedNames) => {
-    expect(searchCatalog(index, text).map(food => food.name)).toEqual(expectedNames);
+    expect(searchCatalog(index, text).map(food => food.name)).toEqual(
+      expectedNames,
+    );
   });
 });
 
@@ -116,6 +163,9 @@ describe('appendServerFoods', () => {
     const localGroup = { kind: 'generic' as const, foods: [BAKED_POTATO] };
     const product = createProduct('McCain', 'Jackets');
 
-    expect(appendServerFoods([localGroup], [product, BAKED_POTATO])).toEqual([localGroup, { kind: 'more', foods: [product] }]);
+    expect(appendServerFoods([localGroup], [product, BAKED_POTATO])).toEqual([
+      localGroup,
+      { kind: 'more', foods: [product] },
+    ]);
   });
 });

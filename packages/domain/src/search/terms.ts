@@ -16,14 +16,17 @@ const STOP_WORDS = new Set([
   'with',
 ]);
 
-/** Lower-case ASCII words of `text`, without accents or apostrophes. */
+/** Digits and the Unicode blocks that hold letters, which excludes emoji. */
+const WORD_PATTERN = /[a-z0-9\u00df-\u1fff\u3040-\ud7ff]+/g;
+
+/** Lower-case words of `text`, without accents or apostrophes. */
 export function splitWords(text: string): string[] {
   const foldedText = text
     .replace(/['‘’ʼ`´™]/g, '')
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
-  return foldedText.match(/[a-z0-9]+/g) ?? [];
+  return foldedText.match(WORD_PATTERN) ?? [];
 }
 
 /**
