@@ -5,7 +5,8 @@ describe('readCsvRows', () => {
   it.each([
     ['a byte order mark', '\uFEFFcode,name\n01,Oats\n'],
     ['CRLF line endings', 'code,name\r\n01,Oats\r\n'],
-    ['empty rows', 'code,name\n\n,\n01,Oats\n'],
+    ['mixed line endings', 'code,name\r\n01,Oats\n\n'],
+    ['empty rows', 'code,name\n\n  \n,\n01,Oats\n'],
     ['padded cells', 'code , name\n01 , Oats\n'],
     ['reordered and extra columns', 'Name,note,CODE\nOats,x,01\n'],
   ])('reads a file with %s', (_kind, content) => {

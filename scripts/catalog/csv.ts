@@ -9,6 +9,8 @@ function parseRecords(filePath: string): string[][] {
       filePath.endsWith('.gz') ? gunzipSync(bytes) : bytes,
     );
     return parse(text, {
+      record_delimiter: ['\r\n', '\n', '\r'],
+      ltrim: true,
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
     });

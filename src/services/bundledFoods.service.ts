@@ -7,7 +7,7 @@ import {
 // Written by `npm run catalog:build`. Metro's inline requires defer loading it to its first use.
 import { lines, termFrequencies } from '../generated/bundledCatalog.json';
 
-const LINES_PER_STEP = 500;
+const LINES_PER_STEP = 350;
 const TERMS_PER_STEP = 5000;
 
 let indexPromise: Promise<FoodIndex> | null = null;

@@ -7,9 +7,12 @@ export function callFunction<Request, Response>(
   { functions }: FirebaseClient,
   definition: CallableDefinition<Request, Response>,
   request: Request,
+  { timeoutMs }: { timeoutMs?: number } = {},
 ): Promise<Response> {
   return invokeCallable(definition, request, async (name, data) => {
-    const result = await httpsCallable(functions, name)(data);
+    const result = await httpsCallable(functions, name, { timeout: timeoutMs })(
+      data,
+    );
     return result.data;
   });
 }

@@ -12,13 +12,19 @@ export type BarcodeLookupResult =
   | { status: 'found'; food: Food }
   | { status: 'notFound' | 'offline' | 'failed' };
 
+/** The SDK's default is 70 s, and a stalled search holds back the next one. */
+const TIMEOUT_MS = 20_000;
+
 export async function searchServerFoods(
   firebase: FirebaseClient,
   query: string,
 ): Promise<Food[]> {
-  const { foods } = await callFunction(firebase, searchFoodsCallable, {
-    query,
-  });
+  const { foods } = await callFunction(
+    firebase,
+    searchFoodsCallable,
+    { query },
+    { timeoutMs: TIMEOUT_MS },
+  );
   return foods;
 }
 
@@ -44,9 +50,12 @@ export async function lookUpBarcode(
     return { status: 'offline' };
   }
   try {
-    const { food } = await callFunction(firebase, lookupBarcodeCallable, {
-      barcode,
-    });
+    const { food } = await callFunction(
+      firebase,
+      lookupBarcodeCallable,
+      { barcode },
+      { timeoutMs: TIMEOUT_MS },
+    );
     return food === null ? { status: 'notFound' } : { status: 'found', food };
   } catch {
     // The SDK reports a lost connection and a server fault alike.
