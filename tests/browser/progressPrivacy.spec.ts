@@ -1,0 +1,85 @@
+import { unescape } from 'node:querystring';
+import type { Page, Request } from '@playwright/test';
+import { createTestPatient } from '../support/testUsers';
+import { expect, test } from './support/fixtures';
+import { getFakePlatform, openPreview, setOnline } from './support/preview';
+import {
+  addWeighIn,
+  choosePhoto,
+  clickButton,
+  openProgressTab,
+  resumeApp,
+  savePhoto,
+} from './support/progress';
+
+const STEP_COUNT = 7391;
+const STEP_DATA_PATTERN = /\bsteps\b|stepDays|stepCount|[":]7391\b/i;
+// The fake photo is an SVG: as text, as a data URI and in base64.
+const PHOTO_DATA_PATTERN =
+  /fake-photo|<svg|data:image|PHN2Zy|takenAt|Old jeans/;
+
+/** Returns the URL and body of each request, except the preview's own source files. */
+function listRequestTexts(requests: Request[]): string[] {
+  return requests
+    .filter(request => request.resourceType() !== 'script')
+    .map(request => unescape(`${request.url()} ${request.postData() ?? ''}`));
+}
+
+/** Shows that the outbox has been pushed, and that the recorder sees request bodies. */
+async function expectWeighInUpload(page: Page, requests: Request[]) {
+  await addWeighIn(page, '87.65');
+  await expect
+    .poll(() => listRequestTexts(requests).join('\n'))
+    .toContain('"weightKg":{"doubleValue":87.65}');
+}
+
+function findRequests(requests: Request[], pattern: RegExp) {
+  return listRequestTexts(requests).filter(text => pattern.test(text));
+}
+
+test('acceptance 6: denied health access shows Connect and sends no step data', async ({
+  page,
+  recordedRequests,
+}) => {
+  await openPreview(page, await createTestPatient());
+  const fakes = await getFakePlatform(page);
+  await fakes.evaluate(({ healthStore, clock }, steps) => {
+    healthStore.setStepSamples([{ recordedAt: clock.getNowMs(), steps }]);
+    healthStore.setPromptResult('denied');
+  }, STEP_COUNT);
+  await openProgressTab(page);
+
+  await clickButton(page, 'Connect');
+  await clickButton(page, 'Continue');
+  await expect(
+    page.getByRole('dialog', { name: 'No access yet' }),
+  ).toBeVisible();
+  await clickButton(page, 'Not now');
+  await resumeApp(page);
+
+  await expect(
+    page.getByRole('button', { name: 'Connect', exact: true }),
+  ).toBeVisible();
+  await expectWeighInUpload(page, recordedRequests);
+  expect(findRequests(recordedRequests, STEP_DATA_PATTERN)).toEqual([]);
+});
+
+test('acceptance 7: a photo added offline is in the gallery and is never uploaded', async ({
+  page,
+  recordedRequests,
+}) => {
+  await openPreview(page, await createTestPatient());
+  await openProgressTab(page);
+  await setOnline(page, false);
+
+  await choosePhoto(page);
+  await savePhoto(page, 'Old jeans');
+  await setOnline(page, true);
+  await expectWeighInUpload(page, recordedRequests);
+  await page.reload();
+  await openProgressTab(page);
+
+  const thumbnail = page.getByRole('button', { name: /^Photo from/ });
+  await expect(thumbnail.locator('img')).toHaveAttribute('src', /fake-photo/);
+  expect(findRequests(recordedRequests, PHOTO_DATA_PATTERN)).toEqual([]);
+});

@@ -1,0 +1,29 @@
+import type { FoodEntry, WeighIn } from '@sorrel/domain';
+import { createFakePlatform } from '../../dev/fakes/fakePlatform';
+import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
+import { writeSeedRecords } from '../../dev/seed/writeSeedRecords';
+import { renderApp } from './renderApp';
+import { pressButton } from './signInActions';
+import { TEST_NOW_MS } from './testRecords';
+import { createTestPatient } from './testUsers';
+
+interface ServerRecords {
+  weighIns?: WeighIn[];
+  foodEntries?: FoodEntry[];
+}
+
+/** Opens the Progress tab of a new patient on 15 March 2027. */
+export async function renderProgress({
+  weighIns = [],
+  foodEntries = [],
+}: ServerRecords = {}) {
+  const patient = await createTestPatient();
+  const { firestore } = getEmulatorAdmin();
+  await writeSeedRecords(firestore, patient.uid, 'weighIns', weighIns);
+  await writeSeedRecords(firestore, patient.uid, 'foodEntries', foodEntries);
+  const platform = createFakePlatform();
+  platform.clock.setNowMs(TEST_NOW_MS);
+  await renderApp({ patient, platform });
+  await pressButton('Progress');
+  return { patient, platform };
+}
