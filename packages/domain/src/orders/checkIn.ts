@@ -5,8 +5,8 @@ import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '../weight';
 import { CHECK_IN_QUESTIONS } from './checkInQuestions';
 import type { CheckInQuestionKey } from './checkInQuestions';
 
-export const CHECK_IN_DETAILS_MAX_LENGTH = 500;
-export const CHECK_IN_NOTE_MAX_LENGTH = 1000;
+const CHECK_IN_DETAILS_MAX_LENGTH = 500;
+const CHECK_IN_NOTE_MAX_LENGTH = 1000;
 
 const WEIGHT_RANGE_MESSAGE = `Enter a weight between ${MIN_WEIGHT_KG} kg and ${MAX_WEIGHT_KG} kg`;
 

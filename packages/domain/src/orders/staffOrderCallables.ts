@@ -11,7 +11,7 @@ import { orderSchema } from './order';
 import { orderIdRequestSchema } from './patientOrderCallables';
 import { CARRIERS, trackingNumberInputSchema } from './tracking';
 
-export const STAFF_TEXT_MAX_LENGTH = 1000;
+const STAFF_TEXT_MAX_LENGTH = 1000;
 
 export const reviewOrderRequestSchema = orderIdRequestSchema.shape({
   decision: yup
