@@ -33,7 +33,7 @@ export function splitWords(text: string): string[] {
  * Maps the singular and plural of `word` to one stem, which need not be a word:
  * "berry" and "berries" give "berri", "cookie" and "cookies" give "cooki".
  */
-export function stemWord(word: string): string {
+function stemWord(word: string): string {
   if (word.length <= 3) {
     return word;
   }
