@@ -14,15 +14,23 @@ import {
 
 const STEP_COUNT = 7391;
 const STEP_DATA_PATTERN = /\bsteps\b|stepDays|stepCount|[":]7391\b/i;
-// The fake photo is an SVG: as text, as a data URI and in base64.
+// The fake SVG as text or base64, an upload's content type, and the photo's record.
 const PHOTO_DATA_PATTERN =
-  /fake-photo|<svg|data:image|PHN2Zy|takenAt|Old jeans/;
+  /fake-photo|<svg|PHN2Zy|image\/|multipart\/|octet-stream|takenAt|Old jeans/;
 
-/** Returns the URL and body of each request, except the preview's own source files. */
+/** Returns the URL, content type and body of each request, except the preview's own source files. */
 function listRequestTexts(requests: Request[]): string[] {
   return requests
     .filter(request => request.resourceType() !== 'script')
-    .map(request => unescape(`${request.url()} ${request.postData() ?? ''}`));
+    .map(request =>
+      unescape(
+        [
+          request.url(),
+          request.headers()['content-type'],
+          request.postData(),
+        ].join(' '),
+      ),
+    );
 }
 
 /** Shows that the outbox has been pushed, and that the recorder sees request bodies. */

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { addDaysToDate, getLocalDate } from '@sorrel/domain';
 import { PATIENT_LOGINS } from '../../dev/testLogins';
 import { expect, test } from '../browser/support/fixtures';
-import { openPreview, setOnline } from '../browser/support/preview';
+import { openPreview, setClock, setOnline } from '../browser/support/preview';
 import {
   addLastMonthPhoto,
   addWeighIn,
@@ -30,11 +30,12 @@ async function captureState(page: Page, name: string, text: string | RegExp) {
 
 test('an established patient', async ({ page }) => {
   await openPreview(page, PATIENT_LOGINS.established);
+  await setClock(page, `${getLocalDate(Date.now())}T19:00`);
   await captureState(page, 'today-connect', 'See your steps');
   await clickButton(page, 'Connect Apple Health');
   await captureState(page, 'health-explanation', "It's optional");
   await clickButton(page, 'Continue');
-  await captureState(page, 'today-steps', /\d steps|No steps/);
+  await captureState(page, 'today-steps', 'Stays on this phone');
   await openProgressTab(page);
   await captureState(page, 'overview', 'Weight ·');
   await page.getByRole('slider', { name: /^Weight chart/ }).click();
@@ -91,7 +92,11 @@ test('1,000 weigh-ins that ended 40 days ago', async ({ page }) => {
 });
 
 test('before the first pull', async ({ page }) => {
-  await page.route(/Firestore\/Listen/, route => route.abort());
+  await page.route(/Firestore\/Listen/, route =>
+    route.request().postData()?.includes('weighIns')
+      ? route.abort()
+      : route.fallback(),
+  );
   await openProgress(page);
   await expect(page.getByLabel('Loading your weigh-ins')).toBeVisible();
   await captureScreen(page, 'progress/loading');

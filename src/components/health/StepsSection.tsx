@@ -28,8 +28,8 @@ export function StepsSection(): ReactNode {
       {hasImportFailed && status !== 'disconnected' && (
         <Banner
           tone="warning"
-          title={`We couldn't update from ${healthStore.displayName}`}
-          message="Your steps and weight may be out of date."
+          title="We couldn't update"
+          message={`Figures from ${healthStore.displayName} may be out of date.`}
           action={{
             label: 'Try again',
             onPress: () => connection.importHealthData(),

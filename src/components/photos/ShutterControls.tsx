@@ -39,7 +39,13 @@ export function ShutterControls({
       <View style={styles.viewfinder}>
         {isCountingDown && (
           <View style={styles.countdown}>
-            <AppText role="timer" variant="display" color="onBrand">
+            <AppText
+              role="timer"
+              variant="display"
+              color="onBrand"
+              allowFontScaling={false}
+              style={styles.countdownText}
+            >
               {remainingSeconds}
             </AppText>
           </View>
@@ -91,6 +97,8 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.scrim,
   },
+  // Legible from across a room.
+  countdownText: { fontSize: 68, lineHeight: 84 },
   bar: { padding: SPACING.md, backgroundColor: colors.scrim },
   shutterRing: {
     padding: 4,

@@ -2,7 +2,7 @@ import { formatDateWithYear, getLocalDate } from '@sorrel/domain';
 import type { ProgressPhoto } from '../../storage/device/PhotoLibrary';
 
 export const PHOTO_STORAGE_NOTE =
-  "Photos are kept only on this phone. They aren't uploaded or backed up, so they won't move to a new phone.";
+  "Photos aren't uploaded or backed up. They stay on this phone and won't move to a new one.";
 
 /** "8 Jan 2027" */
 export function formatPhotoDate(photo: ProgressPhoto): string {

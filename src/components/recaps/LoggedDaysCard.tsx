@@ -9,7 +9,6 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Divider } from '../Divider';
 import { MonthCalendar } from '../MonthCalendar';
 import { Row } from '../Row';
 
@@ -23,14 +22,13 @@ export function LoggedDaysCard({ recap }: { recap: MonthlyRecap }): ReactNode {
   return (
     <Card>
       <Row canWrap gap="xs" align="baseline" justify="space-between">
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="subheading">
           {formatCount(loggedDates.length, 'day')} logged
         </AppText>
         <AppText variant="caption" color="textMuted">
           {totalText}
         </AppText>
       </Row>
-      <Divider />
       <MonthCalendar
         month={month}
         today={today}

@@ -91,7 +91,7 @@ export function RecapCard({
         </AppText>
         <Icon name="chevron-right" color={mutedColor} />
       </Row>
-      <Row canWrap gap="xs" align="flex-start">
+      <Row canWrap align="flex-start">
         {highlights.map(({ label, value }) => (
           <Column key={label} style={styles.highlight}>
             <AppText variant="subheading" color={color}>
@@ -107,4 +107,6 @@ export function RecapCard({
   );
 }
 
-const styles = StyleSheet.create({ highlight: { minWidth: '31%' } });
+const styles = StyleSheet.create({
+  highlight: { flexGrow: 1, minWidth: '26%' },
+});

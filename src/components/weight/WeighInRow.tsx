@@ -1,5 +1,6 @@
 import {
-  formatRelativeDate,
+  formatShortDate,
+  formatShortWeekday,
   formatSignedWeightChange,
   formatWeight,
   type WeighIn,
@@ -31,10 +32,14 @@ export function WeighInRow({
   const { healthStore } = useServices();
   const isSynced = useRecordSyncState('weighIns', weighIn.id) === 'synced';
   const title = formatWeight(weighIn.weightKg, unit);
-  const dateText = formatRelativeDate(weighIn.date, today);
+  const { date } = weighIn;
+  const dateText =
+    date === today
+      ? 'Today'
+      : `${formatShortWeekday(date)} ${formatShortDate(date, today)}`;
   const subtitle =
     weighIn.source === 'health'
-      ? `${dateText}\nFrom ${healthStore.displayName}`
+      ? `${dateText} · ${healthStore.displayName}`
       : dateText;
   const changeText =
     previousWeighIn && formatSignedWeightChange(previousWeighIn, weighIn, unit);

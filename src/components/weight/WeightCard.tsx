@@ -76,6 +76,11 @@ export function WeightCard({
           </AppText>
         </View>
       )}
+      {weighIns.length === 1 && (
+        <AppText variant="caption" color="textMuted" align="center">
+          Add another weigh-in to see your trend.
+        </AppText>
+      )}
       <SegmentedControl
         accessibilityLabel="Chart period"
         options={RANGE_OPTIONS}

@@ -13,6 +13,7 @@ import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { Pill } from '../Pill';
 
+const UNIT_PATTERN = /([a-z]+)/;
 // In points at a font scale of 1.
 const MIN_SIDE_BY_SIDE_WIDTHS: Record<WeightUnit, number> = {
   kg: 320,
@@ -71,11 +72,11 @@ export function WeightHeadline({
 function WeightFigure({ text }: { text: string }): ReactNode {
   return (
     <AppText variant="display">
-      {text.split(/( [a-z]+ ?)/).map((part, index) => (
+      {text.split(UNIT_PATTERN).map((part, index) => (
         <AppText
           key={index}
           variant="display"
-          style={part.startsWith(' ') && styles.unit}
+          style={UNIT_PATTERN.test(part) && styles.unit}
         >
           {part}
         </AppText>

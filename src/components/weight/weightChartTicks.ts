@@ -15,7 +15,7 @@ import {
 } from '@sorrel/domain';
 
 const MAX_INTERVAL_COUNT = 4;
-const MAX_DAY_INTERVAL_COUNT = 3;
+const DAY_TICK_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
 const MAX_DAY_COUNT_FOR_DAY_TICKS = 62;
 const MONTH_INTERVALS = [1, 2, 3, 6, 12, 24, 60];
 // In kilograms and in pounds. A pound interval is a factor or a multiple of a stone.
@@ -69,14 +69,11 @@ export function listWeightTicks(
   );
 }
 
-function listDayTicks(dayCount: number, endDate: string): DateTick[] {
-  const interval = Math.ceil(dayCount / MAX_DAY_INTERVAL_COUNT);
-  const ticks: DateTick[] = [];
-  for (let offset = 0; offset <= dayCount; offset += interval) {
-    const date = addDaysToDate(endDate, -offset);
-    ticks.unshift({ date, label: formatShortDate(date) });
-  }
-  return ticks;
+function listDayTicks(startDate: string, dayCount: number): DateTick[] {
+  return DAY_TICK_FRACTIONS.map(fraction => {
+    const date = addDaysToDate(startDate, Math.round(fraction * dayCount));
+    return { date, label: formatShortDate(date) };
+  });
 }
 
 /** On an axis longer than a year, January is labelled with its year. */
@@ -98,10 +95,10 @@ function listMonthTicks(startDate: string, endDate: string): DateTick[] {
     });
 }
 
-/** Returns at most four ticks, ascending. `endDate` must be after `startDate`. */
+/** Returns at most four ticks, ascending. The dates must be at least 3 days apart. */
 export function listDateTicks(startDate: string, endDate: string): DateTick[] {
   const dayCount = countDaysBetween(startDate, endDate);
   return dayCount <= MAX_DAY_COUNT_FOR_DAY_TICKS
-    ? listDayTicks(dayCount, endDate)
+    ? listDayTicks(startDate, dayCount)
     : listMonthTicks(startDate, endDate);
 }

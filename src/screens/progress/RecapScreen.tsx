@@ -1,9 +1,8 @@
-import { formatMonthWithYear, type MonthlyRecap } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { CardSkeleton } from '../../components/CardSkeleton';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { LoggedDaysCard } from '../../components/recaps/LoggedDaysCard';
+import { RecapMonthSelector } from '../../components/recaps/RecapMonthSelector';
 import { RecapStatisticsGrid } from '../../components/recaps/RecapStatisticsGrid';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -17,12 +16,6 @@ export function RecapScreen({
   const { month } = route.params;
   const { recaps, isLoading } = useMonthlyRecaps();
   const recap = recaps.find(candidate => candidate.month === month);
-  const earlierRecap = recaps.find(candidate => candidate.month < month);
-  const laterRecap = recaps.filter(candidate => candidate.month > month).at(-1);
-
-  function showRecap(target: MonthlyRecap | undefined): void {
-    navigation.setParams({ month: target?.month ?? month });
-  }
 
   function renderContent(): ReactNode {
     if (isLoading) {
@@ -45,33 +38,19 @@ export function RecapScreen({
     }
     return (
       <>
-        <LoggedDaysCard recap={recap} />
+        {recap.entryCount > 0 && <LoggedDaysCard recap={recap} />}
         <RecapStatisticsGrid recap={recap} />
       </>
     );
   }
 
   return (
-    <ScrollScreen
-      header={
-        <ScreenHeader title={formatMonthWithYear(month)}>
-          <IconButton
-            variant="tonal"
-            icon="arrow-left"
-            accessibilityLabel="Earlier recap"
-            isDisabled={!earlierRecap}
-            onPress={() => showRecap(earlierRecap)}
-          />
-          <IconButton
-            variant="tonal"
-            icon="arrow-right"
-            accessibilityLabel="Later recap"
-            isDisabled={!laterRecap}
-            onPress={() => showRecap(laterRecap)}
-          />
-        </ScreenHeader>
-      }
-    >
+    <ScrollScreen header={<ScreenHeader title="Monthly recap" />}>
+      <RecapMonthSelector
+        month={month}
+        months={recaps.map(candidate => candidate.month)}
+        onSelect={nextMonth => navigation.setParams({ month: nextMonth })}
+      />
       {renderContent()}
     </ScrollScreen>
   );

@@ -28,7 +28,7 @@ it('lists photos newest first', async () => {
 it('stores no URI', async () => {
   await library.addPhoto(PHOTO, TEMPORARY_URI);
 
-  expect(await storage.getMany([...(await storage.getAllKeys())])).toEqual({
+  expect(await storage.getMany(await storage.getAllKeys())).toEqual({
     'sorrel/accounts/alex/v1/photos/photo-1':
       '{"id":"photo-1","takenAt":1000,"note":null}',
   });
