@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 export const SELF_TIMER_SECONDS = 10;
 const TICK_INTERVAL_MS = 1000;
@@ -16,7 +16,11 @@ export function useSelfTimer(
   onElapsed: () => void,
 ): SelfTimer {
   const [remainingSeconds, setRemainingSeconds] = useState<number | null>(null);
-  const handleElapsed = useEffectEvent(onElapsed);
+  // A new onElapsed identity must not restart the current second.
+  const onElapsedRef = useRef(onElapsed);
+  useEffect(() => {
+    onElapsedRef.current = onElapsed;
+  });
 
   useEffect(() => {
     if (remainingSeconds === null || !isEnabled) {
@@ -28,7 +32,7 @@ export function useSelfTimer(
         setRemainingSeconds(remainingSeconds - 1);
       } else {
         setRemainingSeconds(null);
-        handleElapsed();
+        onElapsedRef.current();
       }
     }, TICK_INTERVAL_MS);
     return () => clearTimeout(timer);
