@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
-import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ErrorBoundary } from './src/app/ErrorBoundary';
 import { SessionSwitch } from './src/app/SessionSwitch';
 import type { AppServices } from './src/config/appServices';
+import { AppearanceProvider } from './src/context/AppearanceContext';
 import { ServicesProvider } from './src/context/ServicesContext';
 import { SessionProvider } from './src/context/SessionContext';
-import { ThemeProvider } from './src/context/ThemeContext';
-import { useColorScheme } from './src/hooks/useColorScheme';
 import { useFirestoreConnection } from './src/hooks/useFirestoreConnection';
 
 export function App({ services }: { services: AppServices }): ReactNode {
-  const { appearance, SafeAreaProvider } = services;
-  const scheme = useColorScheme(appearance);
+  const { SafeAreaProvider } = services;
   useFirestoreConnection(services);
 
   return (
@@ -21,16 +18,13 @@ export function App({ services }: { services: AppServices }): ReactNode {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <ThemeProvider scheme={scheme}>
-              <StatusBar
-                barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
-              />
+            <AppearanceProvider>
               <ErrorBoundary>
                 <SessionProvider>
                   <SessionSwitch />
                 </SessionProvider>
               </ErrorBoundary>
-            </ThemeProvider>
+            </AppearanceProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { version as appVersion } from '../../app.json';
 import { createFirebaseClient } from '../../src/config/firebaseClient';
 import { signInWithPassword } from '../../src/services/auth.service';
+import { markIntroductionSeen } from '../../src/storage/devicePreferences';
 import { saveSession } from '../../src/storage/sessionStorage';
 import {
   EMULATOR_FIREBASE_OPTIONS,
@@ -37,10 +38,14 @@ export async function createPreview(): Promise<Preview> {
     ports,
     notificationStore: await collectPushes(platform.pushService, ports),
     services: { ...platform, firebase, config },
-    signInAs: credentials =>
-      runWithAppClosed(async () =>
-        saveSession(platform, await signInWithPassword(firebase, credentials)),
-      ),
+    signInAs: (credentials, { skipIntroduction = true } = {}) =>
+      runWithAppClosed(async () => {
+        const session = await signInWithPassword(firebase, credentials);
+        await saveSession(platform, session);
+        if (skipIntroduction) {
+          await markIntroductionSeen(platform.keyValueStorage, session.userId);
+        }
+      }),
   };
 }
 

@@ -17,7 +17,10 @@ export interface Preview {
   /** The pushes that have not been tapped, newest first. */
   notificationStore: StoreApi<{ notifications: FakeNotification[] }>;
   /** Replaces the session without going through the sign-in screen. */
-  signInAs(credentials: Credentials): Promise<void>;
+  signInAs(
+    credentials: Credentials,
+    options?: { skipIntroduction?: boolean },
+  ): Promise<void>;
 }
 
 declare global {

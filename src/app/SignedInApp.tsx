@@ -5,26 +5,30 @@ import { OrdersProvider } from '../context/OrdersContext';
 import { QueryProvider } from '../context/QueryProvider';
 import { useSession } from '../context/SessionContext';
 import { SyncProvider } from '../context/SyncContext';
-import { useNotificationTaps } from '../hooks/notifications/useNotificationTaps';
-import { navigationRef } from '../navigation/navigationRef';
-import { NavigationRoot } from '../navigation/NavigationRoot';
-import { RootNavigator } from '../navigation/RootNavigator';
+import { useIntroduction } from '../hooks/settings/useIntroduction';
+import { LockGuard } from './LockGuard';
 import { OrderEffects } from './OrderEffects';
+import { SignedInScreens } from './SignedInScreens';
 
 /** Mounts everything that belongs to one account. Signing out unmounts it all. */
 export function SignedInApp(): ReactNode {
-  const { userId, email, name } = useSession();
-  useNotificationTaps({ isHeld: false });
+  const { userId, email, name, faceLockEnabled } = useSession();
+  const introduction = useIntroduction();
   return (
     <QueryProvider>
-      <SyncProvider userId={userId} email={email} displayName={name}>
+      <SyncProvider
+        userId={userId}
+        email={email}
+        displayName={name}
+        faceLockEnabled={faceLockEnabled}
+      >
         <MessageFeedProvider userId={userId}>
           <OrdersProvider>
             <HealthProvider>
               <OrderEffects />
-              <NavigationRoot ref={navigationRef}>
-                <RootNavigator />
-              </NavigationRoot>
+              <LockGuard>
+                <SignedInScreens introduction={introduction} />
+              </LockGuard>
             </HealthProvider>
           </OrdersProvider>
         </MessageFeedProvider>

@@ -1,17 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, RADII, SPACING } from '../constants/layout';
 import { SheetPortal } from '../context/SheetContext';
 import { createThemedStyles } from '../helpers/createThemedStyles';
+import { useHardwareBack } from '../hooks/useHardwareBack';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -50,16 +45,7 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <View

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AppText } from './AppText';
 import { HeaderBar } from './HeaderBar';
+import { IconButton } from './IconButton';
 
 interface TabHeaderProps {
   title?: string;
@@ -10,6 +12,7 @@ interface TabHeaderProps {
 
 /** The header of a tab's first screen. */
 export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
+  const navigation = useNavigation();
   return (
     <HeaderBar>
       {title !== undefined && (
@@ -18,6 +21,11 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
         </AppText>
       )}
       {children}
+      <IconButton
+        icon="cog-outline"
+        accessibilityLabel="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
     </HeaderBar>
   );
 }

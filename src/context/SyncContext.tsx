@@ -14,9 +14,10 @@ const SyncContext = createContext<SyncEngine | null>(null);
 
 interface SyncProviderProps {
   userId: string;
-  /** email and displayName stand in for the profile's until it is pulled. */
+  /** These three stand in for the profile's fields until it is pulled. */
   email: string;
   displayName: string;
+  faceLockEnabled?: boolean;
   children: ReactNode;
 }
 
@@ -25,20 +26,21 @@ export function SyncProvider({
   userId,
   email,
   displayName,
+  faceLockEnabled = false,
   children,
 }: SyncProviderProps): ReactElement {
   const services = useServices();
   const engine = useMemo(
     () =>
       new SyncEngine({
-        user: { id: userId, email, displayName },
+        user: { id: userId, email, displayName, faceLockEnabled },
         server: new FirestoreRecordServer(services.firebase.firestore, userId),
         keyValueStorage: services.keyValueStorage,
         clock: services.clock,
         networkMonitor: services.networkMonitor,
         appLifecycle: services.appLifecycle,
       }),
-    [services, userId, email, displayName],
+    [services, userId, email, displayName, faceLockEnabled],
   );
   useEffect(() => engine.startSync(), [engine]);
   return <SyncContext value={engine}>{children}</SyncContext>;

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useIsContentHidden } from '../context/LockContext';
 import { useServices } from '../context/ServicesContext';
 import { useIsAppActive } from './useIsAppActive';
 import { usePermission } from './usePermission';
 
 export interface CameraAccess {
   status: 'pending' | 'ready' | 'denied' | 'unavailable';
-  /** True only while the screen is focused and the app is in the foreground. */
+  /** True only while the screen is focused, in the foreground and unlocked. */
   isActive: boolean;
   markUnavailable: () => void;
 }
@@ -17,6 +18,7 @@ export function useCameraAccess(): CameraAccess {
   const permission = usePermission(cameraPermission);
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
+  const isContentHidden = useIsContentHidden();
   const hasPromptedRef = useRef(false);
   const [hasAnswered, setHasAnswered] = useState(false);
   const [isUnavailable, setIsUnavailable] = useState(false);
@@ -41,7 +43,7 @@ export function useCameraAccess(): CameraAccess {
 
   return {
     status: getStatus(),
-    isActive: isFocused && isAppActive,
+    isActive: isFocused && isAppActive && !isContentHidden,
     markUnavailable: useCallback(() => setIsUnavailable(true), []),
   };
 }

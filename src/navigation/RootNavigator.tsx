@@ -18,6 +18,11 @@ import { PhotoCameraScreen } from '../screens/photos/PhotoCameraScreen';
 import { PhotoFormScreen } from '../screens/photos/PhotoFormScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { WeighInFormScreen } from '../screens/progress/WeighInFormScreen';
+import { LicensesScreen } from '../screens/settings/LicensesScreen';
+import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TargetsScreen } from '../screens/settings/TargetsScreen';
+import { YourDataScreen } from '../screens/settings/YourDataScreen';
 import { BasketScreen } from '../screens/shop/BasketScreen';
 import { ProductScreen } from '../screens/shop/ProductScreen';
 import { SupplementsScreen } from '../screens/shop/SupplementsScreen';
@@ -50,6 +55,11 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="OrderPlaced" component={OrderPlacedScreen} />
       <Stack.Screen name="Addresses" component={AddressesScreen} />
       <Stack.Screen name="AddressForm" component={AddressFormScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Targets" component={TargetsScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="YourData" component={YourDataScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="MedicalHelp" component={MedicalHelpScreen} />
     </Stack.Navigator>

@@ -80,6 +80,11 @@ export type RootStackParamList = {
   OrderPlaced: { order: Order };
   Addresses: undefined;
   AddressForm: { address: Address | null; focusedField?: string };
+  Settings: undefined;
+  Targets: undefined;
+  Notifications: undefined;
+  YourData: undefined;
+  Licenses: undefined;
   DeleteAccount: undefined;
   MedicalHelp: undefined;
 };

@@ -55,10 +55,14 @@ async function createPatientSession(
     if (!snapshot.exists()) {
       throw new AuthError('staff_account');
     }
+    const profile = await getDocFromServer(
+      doc(firebase.firestore, 'users', userId),
+    );
     return {
       userId,
       email,
       name: v.parse(accountSchema, snapshot.data()).name,
+      faceLockEnabled: profile.get('faceLockEnabled') === true,
     };
   } catch (error) {
     await signOutUser(firebase);

@@ -63,6 +63,11 @@ export class FirestoreMessageServer implements MessageServer {
     return decodeMessages(await getDocsFromServer(pageQuery));
   }
 
+  async fetchAllMessages(): Promise<Message[]> {
+    const newestFirst = query(this.messages, orderBy('syncedAt', 'desc'));
+    return decodeMessages(await getDocsFromServer(newestFirst));
+  }
+
   markRepliesRead(messageIds: string[], readAt: number): Promise<void> {
     return runTransaction(this.firestore, async transaction => {
       const replies = await Promise.all(

@@ -8,6 +8,8 @@ const sessionSchema = v.object({
   userId: v.string(),
   email: v.string(),
   name: v.string(),
+  /** The profile's value at sign-in. It applies until the profile is pulled. */
+  faceLockEnabled: v.boolean(),
 });
 export type Session = v.InferOutput<typeof sessionSchema>;
 

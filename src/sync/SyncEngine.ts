@@ -1,4 +1,8 @@
-import { createDefaultProfile, type ProfileIdentity } from '@sorrel/domain';
+import {
+  createDefaultProfile,
+  type ProfileIdentity,
+  type ProfileSettings,
+} from '@sorrel/domain';
 import type { AppLifecycle } from '../platform/appLifecycle';
 import type { Clock } from '../platform/clock';
 import type { KeyValueStorage } from '../platform/keyValueStorage';
@@ -11,9 +15,11 @@ import { pullChanges, PULLED_RECORD_TYPES } from './pullChanges';
 import type { RecordServer } from './recordServer';
 import { RecordStore } from './RecordStore';
 import { RetryingWorker } from './RetryingWorker';
+import type { SyncRun } from './syncRun';
 
 export interface SyncDependencies {
-  user: Omit<ProfileIdentity, 'createdAt'>;
+  /** What is known of the profile before its first pull. */
+  user: Omit<ProfileIdentity, 'createdAt'> & Partial<ProfileSettings>;
   server: RecordServer;
   keyValueStorage: KeyValueStorage;
   clock: Clock;
@@ -25,6 +31,7 @@ export interface SyncDependencies {
 export class SyncEngine {
   readonly recordStore: RecordStore;
   private readonly database: LocalDatabase;
+  private run: SyncRun | null = null;
   private flushWorker: RetryingWorker | null = null;
   private pullWorker: RetryingWorker | null = null;
 
@@ -34,7 +41,10 @@ export class SyncEngine {
     this.database = new LocalDatabase(storage, clock);
     this.recordStore = new RecordStore(
       this.database,
-      createDefaultProfile({ ...user, createdAt: clock.getNowMs() }),
+      {
+        ...createDefaultProfile({ ...user, createdAt: clock.getNowMs() }),
+        ...user,
+      },
       () => this.flushWorker?.requestRun(),
     );
   }
@@ -63,6 +73,14 @@ export class SyncEngine {
     this.pullWorker?.requestRun();
   };
 
+  /** Resolves once this phone has every record on the server. Rejects when it is unreachable. */
+  async pullRecords(): Promise<void> {
+    if (this.run === null) {
+      throw new Error('pullRecords requires a call to startSync first');
+    }
+    await pullChanges(this.run);
+  }
+
   /** True on a new phone, and while a corrupt value is being pulled again. */
   isAwaitingFirstPull(): boolean {
     return (
@@ -74,6 +92,7 @@ export class SyncEngine {
   private createWorkers(signal: AbortSignal): void {
     const { server, networkMonitor } = this.dependencies;
     const run = { database: this.database, server, signal };
+    this.run = run;
     const canRun = (): boolean => !signal.aborted && networkMonitor.isOnline();
     this.flushWorker = new RetryingWorker(async () => {
       await flushOutbox(run);

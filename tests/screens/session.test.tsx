@@ -20,6 +20,7 @@ afterEach(() => jest.restoreAllMocks());
 it('restores the session after a restart', async () => {
   const { platform } = await renderApp();
   await submitCredentials(await createTestPatient());
+  await pressButton('Skip introduction');
   await findTodayTab();
 
   const { services } = await renderApp({ platform });

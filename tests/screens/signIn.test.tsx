@@ -39,6 +39,7 @@ describe('password sign-in', () => {
     await renderApp();
 
     await submitCredentials({ email: ` ${email.toUpperCase()} `, password });
+    await pressButton('Skip introduction');
 
     expect(await findTodayTab()).toBeOnTheScreen();
   });

@@ -22,6 +22,7 @@ it('signs in as soon as the emailed code is pasted', async () => {
   const { code } = await openCodeScreen((await createTestPatient()).email);
 
   fillField(CODE_LABEL, `${code.slice(0, 3)} ${code.slice(3)}`);
+  await pressButton('Skip introduction');
 
   expect(await findTodayTab()).toBeOnTheScreen();
 });
@@ -75,6 +76,7 @@ it('keeps a code entered offline for when the phone reconnects', async () => {
 
   act(() => platform.networkMonitor.setOnline(true));
   await pressButton('Sign in');
+  await pressButton('Skip introduction');
 
   expect(await findTodayTab()).toBeOnTheScreen();
 });

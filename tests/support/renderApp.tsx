@@ -21,6 +21,7 @@ import { readPorts } from '../../dev/nodeEnvironment';
 import type { AppServices } from '../../src/config/appServices';
 import { createFirebaseClient } from '../../src/config/firebaseClient';
 import { signInWithPassword } from '../../src/services/auth.service';
+import { markIntroductionSeen } from '../../src/storage/devicePreferences';
 import { saveSession } from '../../src/storage/sessionStorage';
 import type { TestUser } from './testUsers';
 
@@ -38,7 +39,10 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
 });
 
 interface RenderAppOptions {
-  /** Signed in before launch. If omitted, the app opens as `platform` left it. */
+  /**
+   * Signed in before launch, with the introduction already seen. If omitted,
+   * the app opens as `platform` left it.
+   */
   patient?: Pick<TestUser, 'email' | 'password'>;
   /** The phone. Passing the same one again restarts the app on it. */
   platform?: FakePlatform;
@@ -84,7 +88,9 @@ export async function renderApp({
   };
 
   if (patient !== undefined) {
-    await saveSession(platform, await signInWithPassword(firebase, patient));
+    const session = await signInWithPassword(firebase, patient);
+    await saveSession(platform, session);
+    await markIntroductionSeen(platform.keyValueStorage, session.userId);
   }
   unmountApp = (await renderAsync(<App services={services} />)).unmountAsync;
   await waitFor(() => screen.getAllByText(/./));

@@ -23,7 +23,10 @@ export function TestLoginsControl({
 
   function selectLogin(login: TestLogin): void {
     setErrorMessage(null);
-    signInAs(login).catch(error => setErrorMessage(String(error)));
+    const skipIntroduction = login !== PATIENT_LOGINS.newPatient;
+    signInAs(login, { skipIntroduction }).catch(error =>
+      setErrorMessage(String(error)),
+    );
   }
 
   return (

@@ -78,6 +78,9 @@ export function useSessionController(): SessionController {
       services.reminderScheduler
         .cancelAllReminders()
         .catch(error => logFailure('cancelAllReminders', error));
+      services.fileSharer
+        .deleteSharedFiles()
+        .catch(error => logFailure('deleteSharedFiles', error));
     }
   }, [services, state.status]);
 

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useIsContentHidden } from '../../context/LockContext';
 import { useMessageFeed } from '../../context/MessageFeedContext';
 import { useIsAppActive } from '../useIsAppActive';
 import { useUnreadReplyCount } from './useUnreadReplyCount';
@@ -10,9 +11,11 @@ export function useMarkRepliesRead(): void {
   const unreadCount = useUnreadReplyCount();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
+  const isContentHidden = useIsContentHidden();
+  const isVisible = isFocused && isAppActive && !isContentHidden;
   useEffect(() => {
-    if (isFocused && isAppActive && unreadCount > 0) {
+    if (isVisible && unreadCount > 0) {
       feed.markMessagesDisplayed();
     }
-  }, [feed, isFocused, isAppActive, unreadCount]);
+  }, [feed, isVisible, unreadCount]);
 }

@@ -1,2 +1,3 @@
 export * from './food';
 export * from './macros';
+export * from './targetsInput';

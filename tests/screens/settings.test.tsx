@@ -1,0 +1,163 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  createFakePlatform,
+  type FakePlatform,
+} from '../../dev/fakes/fakePlatform';
+import { selectOption } from '../support/diaryActions';
+import { renderApp } from '../support/renderApp';
+import {
+  findSwitch,
+  pressSwitch,
+  renderSettings,
+} from '../support/settingsActions';
+import { fillField, pressButton } from '../support/signInActions';
+import { createTestOrder, setTestOpenDate } from '../support/testOrders';
+import { readServerProfile } from '../support/testProfiles';
+import { createTestPatient, type TestUser } from '../support/testUsers';
+
+function waitForServerProfile(patient: TestUser, expected: object) {
+  return waitFor(async () =>
+    expect(await readServerProfile(patient)).toMatchObject(expected),
+  );
+}
+
+function waitForReminders(
+  { reminderScheduler }: FakePlatform,
+  expectedTypes: string[],
+) {
+  return waitFor(async () => {
+    const reminders = await reminderScheduler.listReminders();
+    expect(reminders.map(({ type }) => type).sort()).toEqual(expectedTypes);
+  });
+}
+
+describe('targets', () => {
+  async function enterProteinTarget(text: string) {
+    await renderSettings();
+    await pressButton(/Daily targets/);
+    fillField('Protein', text);
+  }
+
+  it('shows a saved target on Today', async () => {
+    await enterProteinTarget('95 g');
+
+    await pressButton('Save targets');
+    await screen.findByText('Tracking');
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText(/^Protein.* 95 /)).toBeOnTheScreen();
+  });
+
+  it('names the range for a target above it', async () => {
+    await enterProteinTarget('1001');
+
+    await pressButton('Save targets');
+
+    expect(
+      await screen.findByText('Enter an amount from 0 to 1,000 g'),
+    ).toBeOnTheScreen();
+  });
+
+  it('asks before discarding an edit', async () => {
+    await enterProteinTarget('95');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('notifications', () => {
+  it.each([
+    [/^Reminders\./, []],
+    [/^Next order opens/, ['reviewDone']],
+    [/^Check on an order/, ['orderOpens']],
+  ])('turning off %s leaves the reminders %j', async (name, expectedTypes) => {
+    const patient = await createTestPatient();
+    await createTestOrder(patient, 'in_review', { kind: 'supplements' });
+    await setTestOpenDate(patient, '2099-07-01');
+    const { platform } = await renderSettings({ patient });
+    await waitForReminders(platform, ['orderOpens', 'reviewDone']);
+
+    await pressButton(/Reminders and notifications/);
+    await pressSwitch(name);
+
+    await waitForReminders(platform, expectedTypes);
+  });
+
+  it('tells the server to stop sending', async () => {
+    const { patient } = await renderSettings();
+
+    await pressButton(/Reminders and notifications/);
+    await pressSwitch(/^Replies and order updates/);
+
+    await waitForServerProfile(patient, { notificationsEnabled: false });
+  });
+
+  it('promises no push notification when pushService is null', async () => {
+    await renderSettings({
+      platform: Object.assign(createFakePlatform(), { pushService: null }),
+    });
+
+    await pressButton(/Reminders and notifications/);
+
+    expect(
+      screen.getByText(/These don't send a notification/),
+    ).toBeOnTheScreen();
+  });
+
+  it('links to the OS settings when the permission is denied', async () => {
+    const { platform } = await renderSettings();
+    platform.notificationPermission.setStatus('denied');
+
+    await pressButton(/Reminders and notifications/);
+    await pressButton('Open phone settings');
+
+    expect(platform.linkOpener.settingsOpenCount).toBe(1);
+  });
+});
+
+it('connects and disconnects the health store', async () => {
+  const { platform } = await renderSettings();
+  platform.healthStore.generateSteps(3);
+  await pressSwitch(/^Apple Health/);
+  await pressButton('Continue');
+  await findSwitch(/^Apple Health/, true);
+
+  await pressSwitch(/^Apple Health/);
+
+  expect(await findSwitch(/^Apple Health/, false)).toBeOnTheScreen();
+});
+
+it('saves the weight unit to the account', async () => {
+  const { patient } = await renderSettings();
+
+  await selectOption('Stones and pounds');
+
+  await waitForServerProfile(patient, { weightUnit: 'stone' });
+});
+
+it('keeps the previous setting when storage rejects the write', async () => {
+  const { platform } = await renderSettings();
+  platform.keyValueStorage.setRejectWrites(true);
+
+  await selectOption('Stones and pounds');
+
+  await screen.findByText(/We couldn't save that/);
+  expect(screen.getByRole('radio', { name: 'Kilograms' })).toBeChecked();
+});
+
+it('applies the saved appearance before the splash hides', async () => {
+  const { platform } = await renderSettings();
+  await selectOption('Dark');
+  // The OS does not keep the preference across launches.
+  act(() => platform.appearance.setPreference('system'));
+  const schemesAtHide: string[] = [];
+  platform.splashScreen.hide = async () => {
+    schemesAtHide.push(platform.appearance.getColorScheme());
+  };
+
+  await renderApp({ platform });
+
+  expect(schemesAtHide).toEqual(['dark']);
+});
