@@ -7,7 +7,9 @@ export async function renderOrdersTab(
   options: Parameters<typeof renderApp>[0],
 ): Promise<RenderedApp> {
   const app = await renderApp(options);
-  await pressButton('Orders');
+  // During a slow launch, userEvent.press can last 500 ms, which a tab
+  // treats as a long press.
+  fireEvent.press(await screen.findByRole('button', { name: 'Orders' }));
   return app;
 }
 

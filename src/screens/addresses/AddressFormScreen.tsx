@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
@@ -7,22 +7,16 @@ import { IconNote } from '../../components/orders/IconNote';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useAddressForm } from '../../hooks/addresses/useAddressForm';
+import { useGoBackWhenFinished } from '../../hooks/useGoBackWhenFinished';
 import type { RootScreenProps } from '../../navigation/routes';
 
 export function AddressFormScreen({
-  navigation,
   route,
 }: RootScreenProps<'AddressForm'>): ReactNode {
   const { address, focusedField } = route.params;
   const { form, isFinished, saveAddress, deleteAddress } =
     useAddressForm(address);
-
-  // Leaves after the render in which isFinished disables DiscardChangesGuard.
-  useEffect(() => {
-    if (isFinished) {
-      navigation.goBack();
-    }
-  }, [isFinished, navigation]);
+  useGoBackWhenFinished(isFinished);
 
   return (
     <ScrollScreen
