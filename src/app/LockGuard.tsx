@@ -1,10 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { LockOverlay } from '../components/lock/LockOverlay';
 import { AppLockContext, ContentHiddenContext } from '../context/LockContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
+import { createThemedStyles } from '../helpers/createThemedStyles';
 import { useProfile } from '../hooks/sync/useProfile';
 import { AppLock } from '../lock/AppLock';
 
@@ -13,6 +14,7 @@ import { AppLock } from '../lock/AppLock';
  * state is known, which never needs the network.
  */
 export function LockGuard({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
   const services = useServices();
   const session = useSession();
   const [appLock] = useState(() => new AppLock(services, session));
@@ -40,9 +42,14 @@ export function LockGuard({ children }: { children: ReactNode }): ReactNode {
           <BlurView isBlurred={isContentHidden}>{children}</BlurView>
         </ContentHiddenContext>
       </View>
-      {isContentHidden && <LockOverlay isLocked={!isAuthenticated} />}
+      {isContentHidden && (
+        <LockOverlay isLocked={!isAuthenticated} isOpaque={!isAppActive} />
+      )}
     </AppLockContext>
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const useStyles = createThemedStyles(colors => ({
+  // A blur filter makes the edges of its content transparent.
+  content: { flex: 1, backgroundColor: colors.background },
+}));

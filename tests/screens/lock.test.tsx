@@ -177,7 +177,7 @@ describe('unlocking', () => {
     await pressButton('Unlock');
     await pressButton('Unlock');
     await pressButton('Unlock');
-    await pressButton('Unlock with passcode');
+    await pressButton('Use passcode');
 
     expect(await findTodayTab()).toBeOnTheScreen();
   });

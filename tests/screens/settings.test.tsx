@@ -12,7 +12,7 @@ import {
 } from '../support/settingsActions';
 import { fillField, pressButton } from '../support/signInActions';
 import { createTestOrder, setTestOpenDate } from '../support/testOrders';
-import { readServerProfile } from '../support/testProfiles';
+import { readServerProfile, saveServerProfile } from '../support/testProfiles';
 import { createTestPatient, type TestUser } from '../support/testUsers';
 
 function waitForServerProfile(patient: TestUser, expected: object) {
@@ -46,6 +46,22 @@ describe('targets', () => {
     await pressButton('Back');
 
     expect(await screen.findByLabelText(/^Protein.* 95 /)).toBeOnTheScreen();
+  });
+
+  it('restores the general figures', async () => {
+    const patient = await createTestPatient();
+    await saveServerProfile(patient, {
+      targets: { proteinG: 110, carbsG: 0, fatG: 60, fibreG: 30 },
+    });
+    await renderSettings({ patient });
+    await pressButton(/Daily targets/);
+
+    await pressButton('Use the general figures');
+    await pressButton('Save targets');
+
+    await waitForServerProfile(patient, {
+      targets: { proteinG: 50, carbsG: 260, fatG: 70, fibreG: 30 },
+    });
   });
 
   it('names the range for a target above it', async () => {

@@ -98,6 +98,11 @@ test('Your data', async ({ page }) => {
   await fakes.evaluate(({ fileSharer }) => fileSharer.setResult('error'));
   await clickText(page, 'Food diary');
   await captureText(page, "We couldn't share", 'your-data-failed');
+});
+
+test('Your data without a response from the server', async ({ page }) => {
+  await openSettings(page);
+  await clickText(page, 'Your data');
   await setOnline(page, false);
   await captureText(page, 'Needs a connection', 'your-data-offline');
   await page.route(/Firestore\/Listen/, () => undefined);
@@ -117,7 +122,7 @@ test('lock', async ({ page }) => {
   await captureText(page, "That didn't unlock it", 'lock-failed');
   await clickText(page, 'Unlock');
   await clickText(page, 'Unlock');
-  await captureText(page, 'Unlock with passcode', 'lock-passcode');
+  await captureText(page, 'Use passcode', 'lock-passcode');
   await removeBiometrics(page);
   await setOnline(page, false);
   await captureText(page, 'Sign in again to carry on', 'lock-sign-in');

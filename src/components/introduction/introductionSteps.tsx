@@ -6,6 +6,7 @@ import { useTargetsForm } from '../../hooks/settings/useTargetsForm';
 import { FormIntroduction } from '../account/FormIntroduction';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
+import { SectionTitle } from '../SectionTitle';
 import { HealthSwitchRow } from '../settings/HealthSwitchRow';
 import { LockSwitchRow } from '../settings/LockSwitchRow';
 import { MedicalDisclaimerCard } from '../settings/MedicalDisclaimerCard';
@@ -70,6 +71,24 @@ export function HealthStep(navigation: StepNavigation): ReactNode {
       </FormIntroduction>
       <ListCard>
         <HealthSwitchRow />
+      </ListCard>
+      <SectionTitle title="What it adds" />
+      <ListCard>
+        <ListRow
+          icon="shoe-print"
+          title="Daily steps"
+          subtitle="On Today and in Progress"
+        />
+        <ListRow
+          icon="medal-outline"
+          title="Step badges"
+          subtitle="Yours to keep"
+        />
+        <ListRow
+          icon="scale-bathroom"
+          title="Automatic weigh-ins"
+          subtitle="Saved to your account"
+        />
       </ListCard>
     </IntroductionStep>
   );

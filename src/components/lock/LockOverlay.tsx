@@ -1,18 +1,29 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADII, SPACING } from '../../constants/layout';
+import { RADII, SHADOWS, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../helpers/createThemedStyles';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Column } from '../Column';
 import { GradientFill } from '../GradientFill';
 import { LeafLogo } from '../LeafLogo';
 import { UnlockActions } from './UnlockActions';
 
 function ignoreBackPress(): void {}
 
-/** Without isLocked it only hides the content, as in the app switcher. */
-export function LockOverlay({ isLocked }: { isLocked: boolean }): ReactNode {
+interface LockOverlayProps {
+  /** When false, the overlay only hides the content. */
+  isLocked: boolean;
+  /** Hides even the blurred content, for the app switcher. */
+  isOpaque: boolean;
+}
+
+export function LockOverlay({
+  isLocked,
+  isOpaque,
+}: LockOverlayProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useHardwareBack(ignoreBackPress);
@@ -32,44 +43,57 @@ export function LockOverlay({ isLocked }: { isLocked: boolean }): ReactNode {
         style={[
           StyleSheet.absoluteFill,
           styles.backdrop,
-          isLocked && styles.translucent,
+          !isOpaque && styles.translucent,
         ]}
       />
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
-        <View style={styles.brand}>
-          <View style={styles.logo}>
-            <GradientFill />
-            <LeafLogo size={56} />
-          </View>
-          <AppText role="heading" variant="title" align="center">
-            {isLocked ? 'Sorrel is locked' : 'Sorrel'}
-          </AppText>
-        </View>
-        {isLocked && <UnlockActions />}
+        {isLocked ? (
+          <Card style={styles.card}>
+            <LogoHeading title="Sorrel is locked" />
+            <UnlockActions />
+          </Card>
+        ) : (
+          <LogoHeading title="Sorrel" />
+        )}
       </ScrollView>
     </View>
   );
 }
 
+function LogoHeading({ title }: { title: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column gap="md" align="center">
+      <View style={styles.logo}>
+        <GradientFill />
+        <LeafLogo size={48} />
+      </View>
+      <AppText role="heading" variant="heading" align="center">
+        {title}
+      </AppText>
+    </Column>
+  );
+}
+
 const useStyles = createThemedStyles(colors => ({
   backdrop: { backgroundColor: colors.background },
-  translucent: { opacity: 0.72 },
-  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.md },
-  brand: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.md,
+  translucent: { backgroundColor: colors.primarySurface, opacity: 0.55 },
+  content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
+  card: {
+    gap: SPACING.xs,
+    padding: SPACING.lg,
+    borderRadius: RADII.sheet,
+    boxShadow: SHADOWS.raised,
   },
   logo: {
-    width: 92,
-    height: 92,
+    width: 80,
+    height: 80,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADII.sheet,
+    borderRadius: RADII.largeCard,
     overflow: 'hidden',
     backgroundColor: colors.brandEnd,
   },

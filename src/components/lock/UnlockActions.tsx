@@ -5,7 +5,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { UnlockMethod } from '../../lock/lockRules';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Card } from '../Card';
+import { Column } from '../Column';
 import { getBiometryPresentation } from './lockTexts';
 
 function getInstruction(
@@ -34,7 +34,7 @@ export function UnlockActions(): ReactNode {
   useAnnouncement(hasFailed ? instruction : null);
 
   return (
-    <Card>
+    <Column gap="md">
       <AppText color="textMuted" align="center">
         {instruction}
       </AppText>
@@ -42,14 +42,11 @@ export function UnlockActions(): ReactNode {
         <Button label="Unlock" icon={icon} onPress={unlockApp} />
       )}
       {method === 'passcode' && (
-        <Button
-          label="Unlock with passcode"
-          icon="dialpad"
-          onPress={unlockApp}
-        />
+        <Button label="Use passcode" icon="dialpad" onPress={unlockApp} />
       )}
       <Button
         variant={method === 'signIn' ? 'primary' : 'text'}
+        size={method === 'signIn' ? 'regular' : 'small'}
         label="Sign in again"
         onPress={signInAgain}
       />
@@ -58,6 +55,6 @@ export function UnlockActions(): ReactNode {
           You're offline. Signing in needs a connection.
         </AppText>
       )}
-    </Card>
+    </Column>
   );
 }
