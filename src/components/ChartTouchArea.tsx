@@ -57,13 +57,13 @@ export function ChartTouchArea({
   }
 
   const panGesture = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     onUpdate: event => selectIndex(findPointIndex(event.x)),
   });
   const tapGesture = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     maxDistance: DRAG_THRESHOLD,
     onActivate: event => selectIndex(findPointIndex(event.x)),
   });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import type { FakePlatform } from '../../dev/fakes/fakePlatform';
 import { renderProgress } from '../support/renderProgress';
-import { pressButton } from '../support/signInActions';
+import { pressButton, pressTab } from '../support/signInActions';
 import { TEST_NOW_MS } from '../support/testRecords';
 
 let platform: FakePlatform;
@@ -34,7 +34,7 @@ it('explains where the data goes before the system prompt', async () => {
 it("shows today's steps on Today after connecting", async () => {
   await connectHealthStore();
 
-  await pressButton('Today');
+  await pressTab('Today');
 
   expect(await screen.findByText('6,420 steps')).toBeOnTheScreen();
 });

@@ -1,15 +1,13 @@
 import type { SavedCard } from '@sorrel/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, type RenderedApp } from './renderApp';
-import { fillField, pressButton } from './signInActions';
+import { fillField, pressButton, pressTab } from './signInActions';
 
 export async function renderOrdersTab(
   options: Parameters<typeof renderApp>[0],
 ): Promise<RenderedApp> {
   const app = await renderApp(options);
-  // During a slow launch, userEvent.press can last 500 ms, which a tab
-  // treats as a long press.
-  fireEvent.press(await screen.findByRole('button', { name: 'Orders' }));
+  await pressTab('Orders');
   return app;
 }
 

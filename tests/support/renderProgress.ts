@@ -3,7 +3,7 @@ import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { writeSeedRecords } from '../../dev/seed/writeSeedRecords';
 import { renderApp } from './renderApp';
-import { pressButton } from './signInActions';
+import { pressTab } from './signInActions';
 import { TEST_NOW_MS } from './testRecords';
 import { createTestPatient } from './testUsers';
 
@@ -24,6 +24,6 @@ export async function renderProgress({
   const platform = createFakePlatform();
   platform.clock.setNowMs(TEST_NOW_MS);
   await renderApp({ patient, platform });
-  await pressButton('Progress');
+  await pressTab('Progress');
   return { patient, platform };
 }

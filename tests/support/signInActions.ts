@@ -4,6 +4,11 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+/** During a slow launch, userEvent.press can last 500 ms, which a tab treats as a long press. */
+export async function pressTab(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
 export function fillField(label: string, text: string): void {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }

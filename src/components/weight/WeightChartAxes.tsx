@@ -7,6 +7,8 @@ import type { WeightChartLayout } from './weightChartLayout';
 
 const WEIGHT_TICK_HEIGHT = 24;
 const DATE_TICK_WIDTH = 60;
+// Keeps the first label clear of the card's edge.
+const MIN_DATE_TICK_X = 18;
 
 function AxisLabel({
   label,
@@ -45,7 +47,10 @@ export const WeightChartAxes = memo(function WeightChartAxes({
         </View>
       ))}
       {layout.dateTicks.map(({ x, label }) => (
-        <View key={x} style={[styles.dateTick, { left: x }]}>
+        <View
+          key={x}
+          style={[styles.dateTick, { left: Math.max(x, MIN_DATE_TICK_X) }]}
+        >
           <AxisLabel label={label} align="center" />
         </View>
       ))}
