@@ -1,11 +1,4 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  type ReactNode,
-} from 'react';
-import type { SignOutTask } from '../helpers/SignOutTasks';
+import { createContext, useCallback, useContext, type ReactNode } from 'react';
 import { useDeletedAccountWipe } from '../hooks/account/useDeletedAccountWipe';
 import {
   useSessionController,
@@ -66,10 +59,4 @@ export function useSignOut(): () => Promise<void> {
     () => endSession(userId, 'signed_out'),
     [endSession, userId],
   );
-}
-
-/** Runs `task` when the session ends, before Firebase Auth signs out. */
-export function useSignOutTask(task: SignOutTask): void {
-  const { signOutTasks } = useSessionContext();
-  useEffect(() => signOutTasks.addTask(task), [signOutTasks, task]);
 }

@@ -133,3 +133,33 @@ test('render error', async ({ page }) => {
   });
   await captureState(page, 'render-error', 'Something went wrong');
 });
+
+test('delete account', async ({ page }) => {
+  const patient = await createTestPatient({ email: createShortAddress() });
+  await openPreview(page, patient);
+  await clickButton(page, 'Settings');
+  await clickButton(page, /Delete account/);
+  await captureState(page, 'delete', "This can't be undone");
+  await setOnline(page, false);
+  await captureState(page, 'delete-offline', 'Connect to delete');
+  await setOnline(page, true);
+
+  await fillField(page, 'Type DELETE', 'DELETE');
+  await fillField(page, 'Password', 'wrong-password');
+  await clickButton(page, 'Delete my account');
+  await page.getByText("That password isn't right").scrollIntoViewIfNeeded();
+  await captureScreen(page, 'account/delete-wrong-password');
+
+  await page.getByRole('radio', { name: 'Use a code' }).click();
+  await clickButton(page, 'Email me a code');
+  await page.getByText('Send again in').scrollIntoViewIfNeeded();
+  await fillField(page, '6-digit code', await fetchNewestCode(patient.email));
+  await captureScreen(page, 'account/delete-code');
+
+  await page.route('**/deleteAccount', route => route.abort());
+  await clickButton(page, 'Delete my account');
+  await captureState(page, 'delete-failed', "We couldn't finish");
+  await page.unroute('**/deleteAccount');
+  await clickButton(page, 'Delete my account');
+  await captureState(page, 'delete-done', 'Your account has been deleted');
+});

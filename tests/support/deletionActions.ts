@@ -1,6 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
-import { navigationRef } from '../../src/navigation/navigationRef';
 import { renderApp } from './renderApp';
 import { fillField, findTodayTab, pressButton } from './signInActions';
 import { createTestPatient } from './testUsers';
@@ -21,7 +20,8 @@ export async function renderAppWithPhoto() {
 }
 
 export async function openDeleteAccount(): Promise<void> {
-  act(() => navigationRef.navigate('DeleteAccount'));
+  await pressButton('Settings');
+  await pressButton(/Delete account/);
   await screen.findByText("This can't be undone");
 }
 

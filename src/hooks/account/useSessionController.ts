@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { logFailure } from '../../helpers/logFailure';
-import { SignOutTasks } from '../../helpers/SignOutTasks';
 import { signOutUser } from '../../services/auth.service';
 import {
   readSession,
@@ -28,7 +27,6 @@ export type SessionState =
 
 export interface SessionController {
   state: SessionState;
-  signOutTasks: SignOutTasks;
   startSession(session: Session): Promise<void>;
   /** Never rejects, and removes none of the account's local data. */
   endSession(userId: string, endReason: SessionEndReason): Promise<void>;
@@ -49,7 +47,6 @@ const NO_SESSION: SessionState = {
 export function useSessionController(): SessionController {
   const services = useServices();
   const [state, setState] = useState<SessionState>({ status: 'restoring' });
-  const [signOutTasks] = useState(() => new SignOutTasks());
 
   useEffect(() => {
     readSession(services).then(
@@ -69,7 +66,8 @@ export function useSessionController(): SessionController {
     );
   }, [services]);
 
-  // An effect, so that it runs after the signed-in screens have unmounted.
+  // The sign-out clean-up is an effect, so that it runs after the signed-in
+  // screens have unmounted, and again at launch if it was interrupted.
   useEffect(() => {
     if (state.status === 'signed_out') {
       signOutUser(services.firebase).catch(error =>
@@ -100,10 +98,9 @@ export function useSessionController(): SessionController {
       await removeSession(services).catch(error =>
         logFailure('removeSession', error),
       );
-      await signOutTasks.runTasks();
       setState({ status: 'signed_out', endReason, previousUserId: userId });
     },
-    [services, signOutTasks],
+    [services],
   );
 
   const reportDeletedAccount = useCallback((userId: string) => {
@@ -117,11 +114,10 @@ export function useSessionController(): SessionController {
   return useMemo(
     () => ({
       state,
-      signOutTasks,
       startSession,
       endSession,
       reportDeletedAccount,
     }),
-    [state, signOutTasks, startSession, endSession, reportDeletedAccount],
+    [state, startSession, endSession, reportDeletedAccount],
   );
 }
