@@ -3,7 +3,7 @@ import { generateDiary } from './diary/generateDiary';
 import type { SeedContext } from './seedContext';
 import { writeSeedRecords } from './writeSeedRecords';
 
-const DIARY_DAY_COUNT = 92;
+export const DIARY_DAY_COUNT = 92;
 
 export async function seedDiary({
   firestore,

@@ -1,6 +1,7 @@
 import { seedAuthUsers } from './authUsers.seed';
 import { seedCatalog } from './catalog.seed';
 import { seedDiary } from './diary.seed';
+import { seedHabits } from './habits.seed';
 import { seedMessages } from './messages.seed';
 import { seedPatients } from './patients.seed';
 import { seedProducts } from './products.seed';
@@ -16,6 +17,7 @@ export const SEEDS: Seed[] = [
   seedProducts,
   seedPatients,
   seedDiary,
+  seedHabits,
   seedWeighIns,
   seedMessages,
 ];

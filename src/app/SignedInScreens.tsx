@@ -6,6 +6,7 @@ import { navigationRef } from '../navigation/navigationRef';
 import { NavigationRoot } from '../navigation/NavigationRoot';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { IntroductionScreen } from '../screens/introduction/IntroductionScreen';
+import { BadgeAwardHost } from './BadgeAwardHost';
 
 export function SignedInScreens({
   introduction,
@@ -20,12 +21,15 @@ export function SignedInScreens({
     return null;
   }
   return (
-    <NavigationRoot ref={navigationRef}>
-      {status === 'seen' ? (
-        <RootNavigator />
-      ) : (
-        <IntroductionScreen onFinish={finishIntroduction} />
-      )}
-    </NavigationRoot>
+    <>
+      <NavigationRoot ref={navigationRef}>
+        {status === 'seen' ? (
+          <RootNavigator />
+        ) : (
+          <IntroductionScreen onFinish={finishIntroduction} />
+        )}
+      </NavigationRoot>
+      {status === 'seen' && <BadgeAwardHost />}
+    </>
   );
 }

@@ -14,6 +14,7 @@ const SHARED_COLORS = {
   onBrand: '#ffffff',
   onBrandMuted: '#d1fae5',
   onBrandOverlay: 'rgba(255, 255, 255, 0.16)',
+  onBrandOutline: 'rgba(255, 255, 255, 0.4)',
   scrim: 'rgba(2, 6, 23, 0.6)',
   protein: '#a78bfa',
   proteinOverflow: '#e4dcff',
@@ -23,6 +24,13 @@ const SHARED_COLORS = {
   fatOverflow: '#c6ecff',
   fibre: '#4ade80',
   fibreOverflow: '#c9f9da',
+  badgeGreen: '#127236',
+  badgeTeal: '#0d6d66',
+  badgeViolet: '#6d28d9',
+  badgeBlue: '#03629a',
+  badgePink: '#be185d',
+  badgeOrange: '#b23c0a',
+  badgeGold: '#8a5706',
 };
 
 const LIGHT_COLORS = {

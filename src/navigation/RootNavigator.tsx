@@ -12,6 +12,7 @@ import { CustomFoodScreen } from '../screens/food/CustomFoodScreen';
 import { EditEntryScreen } from '../screens/food/EditEntryScreen';
 import { PortionScreen } from '../screens/food/PortionScreen';
 import { ScanScreen } from '../screens/food/ScanScreen';
+import { ChooseFocusScreen } from '../screens/habits/ChooseFocusScreen';
 import { MedicalHelpScreen } from '../screens/help/MedicalHelpScreen';
 import { ComparePhotosScreen } from '../screens/photos/ComparePhotosScreen';
 import { PhotoCameraScreen } from '../screens/photos/PhotoCameraScreen';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="Portion" component={PortionScreen} />
       <Stack.Screen name="EditEntry" component={EditEntryScreen} />
       <Stack.Screen name="CustomFood" component={CustomFoodScreen} />
+      <Stack.Screen name="ChooseFocus" component={ChooseFocusScreen} />
       <Stack.Screen name="WeighInForm" component={WeighInFormScreen} />
       <Stack.Screen name="PhotoCamera" component={PhotoCameraScreen} />
       <Stack.Screen name="PhotoForm" component={PhotoFormScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useUnreadReplyCount } from '../hooks/messages/useUnreadReplyCount';
+import { HabitsNavigator } from './HabitsNavigator';
 import { MessagesNavigator } from './MessagesNavigator';
 import { OrdersNavigator } from './OrdersNavigator';
 import { ProgressNavigator } from './ProgressNavigator';
@@ -25,6 +26,11 @@ export function TabNavigator(): ReactNode {
         name="TodayTab"
         component={TodayNavigator}
         options={createTabOptions('Today', 'silverware-fork-knife')}
+      />
+      <Tab.Screen
+        name="HabitsTab"
+        component={HabitsNavigator}
+        options={createTabOptions('Habits', 'sprout')}
       />
       <Tab.Screen
         name="ProgressTab"

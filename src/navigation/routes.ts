@@ -27,6 +27,11 @@ export type TodayStackParamList = {
   Today: undefined;
 };
 
+export type HabitsStackParamList = {
+  Habits: undefined;
+  EarlierWeeks: undefined;
+};
+
 export type ProgressStackParamList = {
   Progress: undefined;
   WeighIns: undefined;
@@ -47,6 +52,7 @@ export type MessagesStackParamList = {
 
 export type TabParamList = {
   TodayTab: NavigatorScreenParams<TodayStackParamList> | undefined;
+  HabitsTab: NavigatorScreenParams<HabitsStackParamList> | undefined;
   ProgressTab: NavigatorScreenParams<ProgressStackParamList> | undefined;
   OrdersTab: NavigatorScreenParams<OrdersStackParamList> | undefined;
   MessagesTab: NavigatorScreenParams<MessagesStackParamList> | undefined;
@@ -66,6 +72,7 @@ export type RootStackParamList = {
   Portion: MealSlot & MeasuredFood;
   EditEntry: { entry: FoodEntry };
   CustomFood: MealSlot & CustomFoodFormOptions;
+  ChooseFocus: undefined;
   WeighInForm: { weighIn: WeighIn | null };
   PhotoCamera: undefined;
   PhotoForm: PhotoFormSource;
@@ -94,6 +101,9 @@ export type SignInScreenProps<Name extends keyof SignInStackParamList> =
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;
+
+export type HabitsScreenProps<Name extends keyof HabitsStackParamList> =
+  NativeStackScreenProps<HabitsStackParamList, Name>;
 
 export type ProgressScreenProps<Name extends keyof ProgressStackParamList> =
   CompositeScreenProps<

@@ -19,6 +19,24 @@ beforeEach(async () => {
   phone = new TestPhone(server);
 });
 
+/** Starts a pull and delivers only its first roundTripCount sets of responses. */
+async function pullRoundTrips(roundTripCount: number): Promise<void> {
+  phone.connection.setMode('delayResponses');
+  void phone.pullChanges();
+  await waitForPendingPromises();
+  for (let index = 0; index < roundTripCount; index += 1) {
+    phone.connection.deliverDelayedResponses();
+    await waitForPendingPromises();
+  }
+}
+
+it('stores badges before the entries that could earn them again', async () => {
+  await pullRoundTrips(1);
+
+  expect(phone.store.hasPulled('badges')).toBe(true);
+  expect(phone.store.getRecords('foodEntries')).toEqual([]);
+});
+
 it('pulls every page', async () => {
   await phone.pullChanges();
 
@@ -36,12 +54,7 @@ it('pulls no document again after a restart', async () => {
 });
 
 it('reports hasPulled as false while pages remain', async () => {
-  phone.connection.setMode('delayResponses');
-  void phone.pullChanges();
-  await waitForPendingPromises();
-
-  phone.connection.deliverDelayedResponses();
-  await waitForPendingPromises();
+  await pullRoundTrips(2);
 
   expect(phone.store.getRecords('foodEntries')).toHaveLength(PAGE_SIZE);
   expect(phone.store.hasPulled('foodEntries')).toBe(false);

@@ -10,9 +10,17 @@ export const PULLED_RECORD_TYPES = RECORD_TYPES.filter(
 /** Pulls every record type. A failure of one does not interrupt the others. */
 export async function pullChanges(run: SyncRun): Promise<void> {
   await run.database.open();
-  const results = await Promise.allSettled(
-    PULLED_RECORD_TYPES.map(type => pullRecordType(run, type)),
+  const badgesPull = pullRecordType(run, 'badges');
+  const otherPulls = PULLED_RECORD_TYPES.filter(type => type !== 'badges').map(
+    async type => {
+      // Entries that arrived before their badge would earn it a second time here.
+      if (type === 'foodEntries') {
+        await Promise.allSettled([badgesPull]);
+      }
+      await pullRecordType(run, type);
+    },
   );
+  const results = await Promise.allSettled([badgesPull, ...otherPulls]);
   const failure = results.find(result => result.status === 'rejected');
   if (failure) {
     throw failure.reason;

@@ -1,49 +1,20 @@
-import { unescape } from 'node:querystring';
-import type { Page, Request } from '@playwright/test';
 import { createTestPatient } from '../support/testUsers';
 import { expect, test } from './support/fixtures';
 import { getFakePlatform, openPreview, setOnline } from './support/preview';
 import {
-  addWeighIn,
   choosePhoto,
   clickButton,
   openProgressTab,
   resumeApp,
   savePhoto,
 } from './support/progress';
+import { expectWeighInUpload, findRequests } from './support/requests';
 
 const STEP_COUNT = 7391;
 const STEP_DATA_PATTERN = /\bsteps\b|stepDays|stepCount|[":]7391\b/i;
 // The fake SVG as text or base64, an upload's content type, and the photo's record.
 const PHOTO_DATA_PATTERN =
   /fake-photo|<svg|PHN2Zy|image\/|multipart\/|octet-stream|takenAt|Old jeans/;
-
-/** Returns the URL, content type and body of each request, except the preview's own source files. */
-function listRequestTexts(requests: Request[]): string[] {
-  return requests
-    .filter(request => request.resourceType() !== 'script')
-    .map(request =>
-      unescape(
-        [
-          request.url(),
-          request.headers()['content-type'],
-          request.postData(),
-        ].join(' '),
-      ),
-    );
-}
-
-/** Shows that the outbox has been pushed, and that the recorder sees request bodies. */
-async function expectWeighInUpload(page: Page, requests: Request[]) {
-  await addWeighIn(page, '87.65');
-  await expect
-    .poll(() => listRequestTexts(requests).join('\n'))
-    .toContain('"weightKg":{"doubleValue":87.65}');
-}
-
-function findRequests(requests: Request[], pattern: RegExp) {
-  return listRequestTexts(requests).filter(text => pattern.test(text));
-}
 
 test('acceptance 6: denied health access shows Connect and sends no step data', async ({
   page,

@@ -21,7 +21,7 @@ export async function openDiary(entries: FoodEntry[] = []) {
   return { patient, platform };
 }
 
-export async function selectOption(name: string): Promise<void> {
+export async function selectOption(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }
 

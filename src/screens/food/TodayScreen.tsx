@@ -9,6 +9,7 @@ import {
 } from '../../components/diary/RaisedAddButton';
 import { TodayHeader } from '../../components/diary/TodayHeader';
 import { WeekStrip } from '../../components/diary/WeekStrip';
+import { TodayFocusCard } from '../../components/habits/TodayFocusCard';
 import { DailyStepsRow } from '../../components/health/DailyStepsRow';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { TodayOrderCard } from '../../components/orders/TodayOrderCard';
@@ -59,6 +60,7 @@ export function TodayScreen(): ReactNode {
               <DailyStepsRow date={date} />
             </DailyTotalsCard>
             {date === today && <TodayOrderCard />}
+            {date === today && <TodayFocusCard />}
             {MEALS.map(meal => (
               <MealCard
                 key={meal}

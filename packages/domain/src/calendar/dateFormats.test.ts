@@ -21,6 +21,10 @@ it.each([
   expect(formatWeekRange(weekStart)).toBe(expected);
 });
 
+it('adds the year to a week that ends in another year', () => {
+  expect(formatWeekRange('2026-12-07', '2027-01-08')).toBe('7–13 Dec 2026');
+});
+
 it('formats an instant in British Summer Time', () => {
   expect(formatUkDateTime(Date.parse('2027-06-30T23:30Z'))).toBe(
     'Thu 1 Jul, 00:30',

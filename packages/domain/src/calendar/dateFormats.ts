@@ -53,12 +53,12 @@ export function formatShortWeekday(date: string): string {
   return formatDate(date, 'EEE');
 }
 
-/** "4–10 Jan" or "28 Dec – 3 Jan" */
-export function formatWeekRange(weekStart: string): string {
+/** "4–10 Jan" or "28 Dec – 3 Jan", with the year when it differs from that of today. */
+export function formatWeekRange(weekStart: string, today?: string): string {
   const weekEnd = addDaysToDate(weekStart, 6);
   return getMonth(weekStart) === getMonth(weekEnd)
-    ? `${getDayOfMonth(weekStart)}–${formatShortDate(weekEnd)}`
-    : `${formatShortDate(weekStart)} – ${formatShortDate(weekEnd)}`;
+    ? `${getDayOfMonth(weekStart)}–${formatShortDate(weekEnd, today)}`
+    : `${formatShortDate(weekStart)} – ${formatShortDate(weekEnd, today)}`;
 }
 
 /** "January" */

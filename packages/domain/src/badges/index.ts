@@ -1,0 +1,2 @@
+export * from './badgeFormats';
+export * from './badges';

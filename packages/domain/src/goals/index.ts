@@ -1,0 +1,5 @@
+export * from './afterMealWalk';
+export * from './goalFormats';
+export * from './goalProgress';
+export * from './goals';
+export * from './loggedMeals';

@@ -1,0 +1,77 @@
+import {
+  calculateGoalProgress,
+  countRemainingDays,
+  formatDayProgress,
+  formatGoalRule,
+  formatMealProgress,
+  formatRemainingDays,
+  formatWeekRange,
+  type FocusWeek,
+} from '@sorrel/domain';
+import type { ReactNode } from 'react';
+import { useWeekActivity } from '../../hooks/habits/useWeekActivity';
+import { AppText } from '../AppText';
+import { Banner } from '../Banner';
+import { Card } from '../Card';
+import { Column } from '../Column';
+import { Divider } from '../Divider';
+import { Icon } from '../Icon';
+import { Pill } from '../Pill';
+import { Row } from '../Row';
+import { ChooseFocusButton } from './ChooseFocusButton';
+import { FocusCardSkeleton } from './FocusCardSkeleton';
+import { GoalWeek } from './GoalWeek';
+
+export function FocusCard({ weekStart, goal }: FocusWeek): ReactNode {
+  const { activity, walks, isLoading } = useWeekActivity(weekStart, [goal]);
+  if (isLoading) {
+    return <FocusCardSkeleton />;
+  }
+  const progress = calculateGoalProgress(goal, activity);
+  return (
+    <>
+      <Card variant="brand">
+        <Row justify="space-between">
+          <AppText isFlexible variant="caption" color="onBrandMuted">
+            This week's focus · {formatWeekRange(weekStart)}
+          </AppText>
+          {progress.kind === 'auto' && <Pill label="Automatic" />}
+        </Row>
+        <Column>
+          <AppText role="heading" variant="heading" color="onBrand">
+            {goal.title}
+          </AppText>
+          <AppText variant="caption" color="onBrandMuted">
+            {formatGoalRule(progress, activity.fibreTargetG)}
+          </AppText>
+        </Column>
+        <GoalWeek weekStart={weekStart} progress={progress} variant="brand" />
+        <Divider isDashed color="onBrandOutline" />
+        <Row canWrap justify="space-between">
+          <Column>
+            <Row gap="xs">
+              <AppText variant="subheading" color="onBrand">
+                {formatDayProgress(progress)}
+              </AppText>
+              {countRemainingDays(progress) === 0 && (
+                <Icon name="star" size={18} color="carbs" />
+              )}
+            </Row>
+            <AppText variant="caption" color="onBrandMuted">
+              {formatMealProgress(progress) ?? formatRemainingDays(progress)}
+            </AppText>
+          </Column>
+          <ChooseFocusButton />
+        </Row>
+      </Card>
+      {walks.hasFailed && (
+        <Banner
+          tone="warning"
+          title="We couldn't check your steps"
+          message="Some walks may be missing."
+          action={{ label: 'Retry', onPress: walks.retryEvaluation }}
+        />
+      )}
+    </>
+  );
+}
