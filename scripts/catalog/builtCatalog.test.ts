@@ -22,6 +22,8 @@ describe('the built catalog', () => {
     ['banana', { id: 'cofid-14-318', name: 'Banana', category: 'fruit' }],
     ['porridge oats', { id: 'cofid-11-788', name: 'Porridge oats' }],
     ['watercress', { id: 'cofid-13-669-2' }],
+    ['coca cola', { name: 'Coca-Cola', unit: 'ml' }],
+    ['sprite', { brand: 'Sprite' }],
     ['sainsburys', { brand: "Sainsbury's" }],
     ['marks and spencer soup', { brand: 'M&S' }],
   ])('ranks first for "%s" %j', (query, expectedFood) => {
@@ -41,6 +43,8 @@ describe('the built catalog', () => {
     ['2 slices toast', 'White toast', 66],
     ['half an avocado', 'Avocado', 68],
     ['2 weetabix', 'Weetabix', 38],
+    ['can of coke', 'Coca-Cola', 330],
+    ['200ml milk', 'Semi-skimmed milk', 206],
     ['pint of lager', 'Lager', 568],
   ])('resolves "%s" to %s, %s', (query, expectedName, expectedGrams) => {
     const [food] = searchFoods(query);

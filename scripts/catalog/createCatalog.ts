@@ -1,6 +1,7 @@
 import type { CatalogEntry, CatalogRecord } from '@sorrel/domain';
 import path from 'node:path';
 
+import { addBorrowedServings } from './branded/borrowedServings';
 import { addHouseholdPortions } from './branded/householdPortions';
 import { createProductEntries } from './branded/productEntries';
 import type { BuildReport } from './BuildReport';
@@ -55,7 +56,9 @@ export function createCatalog(
     resolvePath('generic_foods.csv'),
     portionSets,
   );
-  const productEntries = addHouseholdPortions(labelledProducts, genericEntries);
+  const productEntries = addBorrowedServings(
+    addHouseholdPortions(labelledProducts, genericEntries),
+  );
 
   countEntries('generic', genericEntries, report);
   countEntries('product', productEntries, report);

@@ -6,6 +6,8 @@ export interface BrandRule {
   name: string;
   /** Matches the brand's lower-case words, joined by spaces. */
   brandPattern: RegExp;
+  /** Matches the names of the brand's products, which often carry its owner as their brand. */
+  namePattern: RegExp | null;
   /** Matches the barcodes of a retailer's own labels, which carry other brand names. */
   barcodePattern: RegExp | null;
   keywords: string;
@@ -17,6 +19,7 @@ export function readBrandRules(filePath: string): BrandRule[] {
   return readCsvRows(filePath, [
     'name',
     'brand_pattern',
+    'name_pattern',
     'barcode_pattern',
     'keywords',
   ]).map(row => {
@@ -26,6 +29,8 @@ export function readBrandRules(filePath: string): BrandRule[] {
     return {
       name: row.name,
       brandPattern: new RegExp(row.brand_pattern),
+      namePattern:
+        row.name_pattern === '' ? null : new RegExp(row.name_pattern, 'i'),
       barcodePattern:
         row.barcode_pattern === '' ? null : new RegExp(row.barcode_pattern),
       keywords: row.keywords,
@@ -76,7 +81,10 @@ export function unifyBrands(
   );
   return entries.map(entry => {
     const { food } = entry;
-    const brand = namesBySpelling.get(food.brand ?? '') ?? null;
+    const brand =
+      rules.find(rule => rule.namePattern?.test(food.name))?.name ??
+      namesBySpelling.get(food.brand ?? '') ??
+      null;
     const ruleKeywords = rules
       .filter(
         rule =>

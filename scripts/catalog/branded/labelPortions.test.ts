@@ -23,6 +23,7 @@ describe('deriveLabelPortions', () => {
     ['1 1/4 ball (30 g)', 30, ['quarter of a ball 30', 'ball 120']],
     ['1 slice of pizza', 90, ['slice 90']],
     ['1 portion (100 g)', 100, []],
+    ['850 g', 850, []],
     ['1 tsp (50 g)', 50, []],
   ])(
     'reads the serving "%s"',

@@ -17,6 +17,10 @@ const PLACEHOLDER_SERVING_G = 100;
 const MAX_ITEMS_PER_SERVING = 20;
 const MAX_SINGLE_PACK_G = 600;
 const MAX_SINGLE_PACK_KCAL = 700;
+const MAX_UNNAMED_SERVING_G = 700;
+const MAX_UNNAMED_SERVING_KCAL = 850;
+const MIN_SNACK_FAT_AND_CARBS_G = 20;
+const MIN_SNACK_SERVING_G = 4;
 const MAX_GRAMS_BY_LABEL = new Map([
   ['teaspoon', 10],
   ['tablespoon', 25],
@@ -81,10 +85,27 @@ function derivePackPortions(
   return [{ label, grams }];
 }
 
+function calculateKcal(grams: number, food: Food): number {
+  return (grams * food.per100g.kcal) / 100;
+}
+
 function isPlausiblePortion({ label, grams }: Portion): boolean {
   return (
     grams >= MIN_PORTION_G &&
     grams <= (MAX_GRAMS_BY_LABEL.get(label) ?? MAX_PORTION_G)
+  );
+}
+
+/** Contributors often enter the whole pack as the serving, or else a single crisp. */
+function isMistakenServing({ label, grams }: Portion, food: Food): boolean {
+  const isSnack =
+    Math.min(food.per100g.fatG, food.per100g.carbsG) >=
+    MIN_SNACK_FAT_AND_CARBS_G;
+  return (
+    label === 'serving' &&
+    ((isSnack && grams < MIN_SNACK_SERVING_G) ||
+      grams >= MAX_UNNAMED_SERVING_G ||
+      calculateKcal(grams, food) > MAX_UNNAMED_SERVING_KCAL)
   );
 }
 
@@ -96,7 +117,7 @@ function isLargerPortion(pack: Portion, serving: Portion): boolean {
 function isSingleServing({ grams }: Portion, food: Food): boolean {
   return (
     grams <= MAX_SINGLE_PACK_G &&
-    (grams * food.per100g.kcal) / 100 <= MAX_SINGLE_PACK_KCAL
+    calculateKcal(grams, food) <= MAX_SINGLE_PACK_KCAL
   );
 }
 
@@ -105,8 +126,9 @@ function isSingleServing({ grams }: Portion, food: Food): boolean {
  * a serving the pack is offered only if one person could finish it.
  */
 export function deriveLabelPortions(food: Food, sizes: LabelSizes): Portion[] {
-  const servingPortions =
-    deriveServingPortions(sizes).filter(isPlausiblePortion);
+  const servingPortions = deriveServingPortions(sizes)
+    .filter(isPlausiblePortion)
+    .filter(serving => !isMistakenServing(serving, food));
   const packPortions = derivePackPortions(food, sizes)
     .filter(isPlausiblePortion)
     .filter(pack => servingPortions.length > 0 || isSingleServing(pack, food))

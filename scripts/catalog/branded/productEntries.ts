@@ -5,6 +5,8 @@ import type { BuildReport } from '../BuildReport';
 import { parseNumberCell, readCsvRows } from '../csv';
 import { readBrandRules, unifyBrands } from './brands';
 import { cleanText } from './cleanText';
+import { addDrinkSizes } from './drinks';
+import { normalizeProductName } from './productName';
 import { readProducts, type Product } from './readProducts';
 
 /** UK rank 1 gives 1.0, rank 1,000 about 0.67 and rank 26,500 about 0.35. */
@@ -80,8 +82,9 @@ export function createProductEntries(
       keywords: rankRow === undefined ? '' : `${food.name} ${rankRow.brands}`,
     };
   });
-  return unifyBrands(
-    entries,
-    readBrandRules(path.join(dataDirectory, 'brands.csv')),
-  );
+  const brandRules = readBrandRules(path.join(dataDirectory, 'brands.csv'));
+  return unifyBrands(entries, brandRules).map(entry => {
+    const name = normalizeProductName(entry.food.name, entry.food.brand);
+    return { ...entry, food: addDrinkSizes({ ...entry.food, name }) };
+  });
 }
