@@ -7,6 +7,10 @@ export const MAX_GRAMS = 5000;
 export const MIN_PORTION_COUNT = 0.25;
 export const MAX_PORTION_COUNT = 50;
 
+/** The portion that gives the density of a drink whose nutrients are per 100 g. */
+export const VOLUME_PORTION_ML = 100;
+export const VOLUME_PORTION_LABEL = `${VOLUME_PORTION_ML} ml`;
+
 const DEFAULT_GRAMS = 100;
 
 /** The fields of a FoodEntry that say how much was eaten. */

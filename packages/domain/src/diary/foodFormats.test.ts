@@ -1,5 +1,10 @@
+import { createTestFood } from '../../../../tests/support/testFoods';
 import { createGramsAmount, createPortionAmount } from './amounts';
-import { formatAmount, formatShortAmount } from './foodFormats';
+import {
+  formatAmount,
+  formatFoodSummary,
+  formatShortAmount,
+} from './foodFormats';
 
 it.each([
   [1, 'slice', '1 slice'],
@@ -9,6 +14,7 @@ it.each([
   [5, 'cherry', '5 cherries'],
   [2, 'small potato', '2 small potatoes'],
   [3, 'leaf', '3 leaves'],
+  [2.5, '100 ml', '250 ml'],
   [1, 'half a can', 'Half a can'],
   [2, 'half a can', '2 × half a can'],
 ])('formats %d of portion %j as %j', (count, label, expected) => {
@@ -25,4 +31,10 @@ it('adds the weight to a portion count', () => {
 
 it('formats the amount of a drink in millilitres', () => {
   expect(formatAmount(createGramsAmount(250), 'ml')).toBe('250 ml');
+});
+
+it('omits a brand that is also the name', () => {
+  expect(
+    formatFoodSummary(createTestFood({ name: '7up', brand: '7UP' })),
+  ).not.toContain('7UP');
 });

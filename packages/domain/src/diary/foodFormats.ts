@@ -5,7 +5,11 @@ import {
   formatNumber,
   preventLineBreaks,
 } from '../text';
-import type { FoodAmount } from './amounts';
+import {
+  VOLUME_PORTION_LABEL,
+  VOLUME_PORTION_ML,
+  type FoodAmount,
+} from './amounts';
 
 const SOURCE_TEXTS: Record<FoodOrigin, string> = {
   cofid: "Source: McCance and Widdowson's, Public Health England",
@@ -32,6 +36,9 @@ function pluralizeNoun(noun: string): string {
 }
 
 function formatPortionCount(count: number, label: string): string {
+  if (label === VOLUME_PORTION_LABEL) {
+    return formatGrams(count * VOLUME_PORTION_ML, 'ml');
+  }
   const countText = formatNumber(count, 2);
   if (QUANTIFIED_LABEL_PATTERN.test(label)) {
     return count === 1
@@ -74,10 +81,12 @@ export function formatAmount(amount: FoodAmount, unit: Food['unit']): string {
     : `${shortAmount} (${formatGrams(amount.grams, unit)})`;
 }
 
-/** "Heinz · 81 kcal per 100 g" */
+/** "Heinz · 81 kcal per 100 g". A brand that is also the name is left out. */
 export function formatFoodSummary(food: Food): string {
   const energy = `${formatKcal(food.per100g.kcal)} per 100 ${food.unit}`;
-  return [food.brand, food.detail, preventLineBreaks(energy)]
+  const brand =
+    food.brand?.toLowerCase() === food.name.toLowerCase() ? null : food.brand;
+  return [brand, food.detail, preventLineBreaks(energy)]
     .filter(Boolean)
     .join(' · ');
 }

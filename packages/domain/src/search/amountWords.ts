@@ -1,6 +1,6 @@
+import type { Food } from '../nutrition';
 import { parseDecimal } from '../text';
 
-/** A volume is in millilitres, which count as grams for a food measured by weight. */
 const GRAMS_BY_UNIT = new Map(
   Object.entries({
     g: 1,
@@ -14,12 +14,18 @@ const GRAMS_BY_UNIT = new Map(
     oz: 28.35,
     ounce: 28.35,
     lb: 453.6,
+  }),
+);
+
+const MILLILITRES_BY_UNIT = new Map(
+  Object.entries({
     ml: 1,
     millilitre: 1,
     cl: 10,
     l: 1000,
     litre: 1000,
     liter: 1000,
+    ltr: 1000,
   }),
 );
 
@@ -55,6 +61,7 @@ const NUMBERS_BY_WORD = new Map(
     eight: 8,
     nine: 9,
     ten: 10,
+    couple: 2,
     half: 0.5,
     quarter: 0.25,
   }),
@@ -72,8 +79,16 @@ function findSingularOrPlural<Value>(
   );
 }
 
-export function parseUnitGrams(word: string): number | null {
-  return findSingularOrPlural(GRAMS_BY_UNIT, word);
+/** The size of the unit `word`, in g or ml. */
+export function parseUnitWord(
+  word: string,
+): { size: number; unit: Food['unit'] } | null {
+  const grams = findSingularOrPlural(GRAMS_BY_UNIT, word);
+  if (grams !== null) {
+    return { size: grams, unit: 'g' };
+  }
+  const millilitres = findSingularOrPlural(MILLILITRES_BY_UNIT, word);
+  return millilitres === null ? null : { size: millilitres, unit: 'ml' };
 }
 
 /** The word that portion labels use for `word`: "tablespoon" for "tbsp". */

@@ -1,7 +1,6 @@
+import { splitMealParts } from './mealParts';
+
 const FEW_RESULTS_COUNT = 5;
-const MAX_PART_COUNT = 4;
-const CONJUNCTION_PATTERN = / (?:and|with|on|&|\+) /;
-const EXCLUSION_PATTERN = / (?:no|without) .*/;
 
 /**
  * Shorter queries to try after `text` gave `resultCount` foods: the parts of
@@ -14,9 +13,7 @@ export function listFallbackQueries(
   if (resultCount >= FEW_RESULTS_COUNT) {
     return [];
   }
-  const parts = text
-    .replace(EXCLUSION_PATTERN, '')
-    .split(CONJUNCTION_PATTERN, MAX_PART_COUNT);
+  const parts = splitMealParts(text);
   if (parts[0] !== text) {
     return parts;
   }

@@ -17,9 +17,9 @@ const MIN_COMPOUND_PART_LENGTH = 2;
 /** Words that people add to a food's name and that the catalog often lacks. */
 const OPTIONAL_TERMS = new Set(
   extractTerms(
-    `baked big boiled chopped cold cooked diced fillet free fresh frozen grated
-     grilled homemade large leaves little medium mixed normal organic plain range
-     raw regular ripe roast skinless sliced small steamed takeaway whole`,
+    `baked big boiled chopped cold cooked diced double fillet free fresh frozen
+     grated grilled homemade large leaves little medium mixed normal organic plain
+     range raw regular ripe roast single skinless sliced small steamed takeaway whole`,
   ),
 );
 

@@ -9,8 +9,6 @@ describe('parseFoodQuery', () => {
     ['1,000g soup', 'soup', 1000],
     ['0.2kg rice', 'rice', 200],
     ['8oz steak', 'steak', 226.8],
-    ['250ml milk', 'milk', 250],
-    ['half a litre of milk', 'milk', 500],
     ['25g protein powder', 'protein powder', 25],
     ['half fat cheddar 30g', 'half fat cheddar', 30],
     ['2 eggs 120g', 'eggs', 120],
@@ -19,7 +17,18 @@ describe('parseFoodQuery', () => {
   ])('reads the weight in "%s"', (query, searchText, grams) => {
     expect(parseFoodQuery(query)).toEqual({
       searchText,
-      amount: { kind: 'weight', grams },
+      amount: { kind: 'weight', grams, unit: 'g' },
+    });
+  });
+
+  it.each([
+    ['250ml milk', 'milk', 250],
+    ['half a litre of milk', 'milk', 500],
+    ['2 x 330ml cola', 'cola', 660],
+  ])('reads the volume in "%s"', (query, searchText, grams) => {
+    expect(parseFoodQuery(query)).toEqual({
+      searchText,
+      amount: { kind: 'weight', grams, unit: 'ml' },
     });
   });
 
@@ -29,6 +38,9 @@ describe('parseFoodQuery', () => {
     ['2 thick slices of bread', 'bread', 2, ['thick', 'slice']],
     ['two large eggs', 'eggs', 2, ['large']],
     ['1tbsp olive oil', 'olive oil', 1, ['tablespoon']],
+    ['tbsp peanut butter', 'peanut butter', 1, ['tablespoon']],
+    ['a couple of eggs', 'eggs', 2, []],
+    ['3 egg omelette', 'omelette', 3, ['egg']],
     ['glass of wine', 'wine', 1, ['glass']],
     ['half a tin of beans', 'beans', 0.5, ['can']],
     ['half an avocado', 'avocado', 0.5, []],
@@ -61,6 +73,8 @@ describe('parseFoodQuery', () => {
     'omega 3',
     'pot noodle',
     'cheese slices',
+    'sliced ham',
+    'pint',
     'ten',
   ])('finds no amount in "%s"', query => {
     expect(parseFoodQuery(query)).toEqual({ searchText: query, amount: null });

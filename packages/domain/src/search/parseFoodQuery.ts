@@ -1,5 +1,5 @@
 import { roundDecimal } from '../text';
-import { parsePortionWord, parseUnitGrams } from './amountWords';
+import { parsePortionWord, parseUnitWord } from './amountWords';
 import { readLeadingAmount, type QueryAmount } from './readLeadingAmount';
 
 export interface FoodQuery {
@@ -17,6 +17,8 @@ const NUMBERED_NAME_PATTERN =
   /^%|^(fat|percent|pounders?|up|in|cal|day)\b|^(bean|cheese|grain|seed|spice)( .*[^s])?$/;
 /** What follows a weight that is part of a name: "20g protein yogurt". */
 const WEIGHT_CLAIM_PATTERN = /^protein\b(?! powder)/;
+/** What follows the number in "3 egg omelette", which counts eggs and not omelettes. */
+const EGG_COUNT_PATTERN = /^eggs? (?=.*omelet)/;
 
 function normalizeQuery(query: string): string {
   return query
@@ -34,7 +36,7 @@ function normalizeQuery(query: string): string {
 function isAmountSuffix(suffix: string): boolean {
   return (
     suffix === 'x' ||
-    parseUnitGrams(suffix) !== null ||
+    parseUnitWord(suffix) !== null ||
     parsePortionWord(suffix) !== null
   );
 }
@@ -75,6 +77,12 @@ function parseAmountBeforeFood(words: string[]): FoodQuery | null {
     return null;
   }
   const searchText = leading.remainingWords.join(' ');
+  if (leading.amount.kind === 'count' && EGG_COUNT_PATTERN.test(searchText)) {
+    return {
+      searchText: searchText.replace(EGG_COUNT_PATTERN, ''),
+      amount: { ...leading.amount, portionWords: ['egg'] },
+    };
+  }
   return words[0] !== 'a' && isPartOfName(leading.amount, searchText)
     ? null
     : { searchText, amount: leading.amount };
@@ -117,7 +125,7 @@ function mergeCountAndWeight(foodQuery: FoodQuery): FoodQuery {
     const grams = roundDecimal(amount.count * itemQuery.amount.grams, 1);
     return {
       searchText: itemQuery.searchText,
-      amount: { kind: 'weight', grams },
+      amount: { ...itemQuery.amount, grams },
     };
   }
   const totalQuery = parseAmountAfterFood(words);

@@ -1,12 +1,14 @@
+import type { Food } from '../nutrition';
 import { roundDecimal } from '../text';
 import {
   parseNumberWord,
   parsePortionWord,
-  parseUnitGrams,
+  parseUnitWord,
 } from './amountWords';
 
 export type QueryAmount =
-  | { kind: 'weight'; grams: number }
+  /** As in Food, `grams` holds millilitres when `unit` is "ml". */
+  | { kind: 'weight'; grams: number; unit: Food['unit'] }
   /** `portionWords` is ["large", "slice"] in "2 large slices", and empty in "2 eggs". */
   | { kind: 'count'; count: number; portionWords: string[] };
 
@@ -16,6 +18,15 @@ interface LeadingAmount {
 }
 
 const FILLER_WORDS = new Set(['a', 'an', 'of', 'x']);
+/** Portion words that start no food's name, so they need no number or "of". */
+const MEASURE_WORDS = new Set([
+  'handful',
+  'pint',
+  'slice',
+  'splash',
+  'tablespoon',
+  'teaspoon',
+]);
 
 function skipFillerWords(words: string[]): string[] {
   const index = words.findIndex(word => !FILLER_WORDS.has(word));
@@ -34,12 +45,12 @@ function readNumber(
   if (words.slice(1, 4).join(' ') === 'and a half') {
     return { value: value + 0.5, wordCount: 4 };
   }
-  const fraction = parseNumberWord(second) ?? 1;
-  if (fraction < 1 && second.includes('/')) {
-    return { value: value + fraction, wordCount: 2 };
+  const secondValue = parseNumberWord(second) ?? 1;
+  if (secondValue < 1 && second.includes('/')) {
+    return { value: value + secondValue, wordCount: 2 };
   }
-  return fraction < 1 && first === 'a'
-    ? { value: fraction, wordCount: 2 }
+  return first === 'a' && (secondValue < 1 || second === 'couple')
+    ? { value: secondValue, wordCount: 2 }
     : { value, wordCount: 1 };
 }
 
@@ -47,12 +58,13 @@ function readNumber(
 export function readLeadingAmount(words: string[]): LeadingAmount | null {
   const number = readNumber(words);
   const unitWords = skipFillerWords(words.slice(number?.wordCount ?? 0));
-  const unitGrams = parseUnitGrams(unitWords[0] ?? '');
-  if (number !== null && unitGrams !== null) {
+  const typedUnit = parseUnitWord(unitWords[0] ?? '');
+  if (number !== null && typedUnit !== null) {
     return {
       amount: {
         kind: 'weight',
-        grams: roundDecimal(number.value * unitGrams, 1),
+        grams: roundDecimal(number.value * typedUnit.size, 1),
+        unit: typedUnit.unit,
       },
       remainingWords: skipFillerWords(unitWords.slice(1)),
     };
@@ -66,11 +78,11 @@ export function readLeadingAmount(words: string[]): LeadingAmount | null {
     portionWords.push(portionWord);
   }
   const followingWords = unitWords.slice(portionWords.length);
-  // Without a number, only "of" marks an amount: "pot of yogurt", but not "pot noodle".
-  if (
-    number === null &&
-    (portionWords.length === 0 || followingWords[0] !== 'of')
-  ) {
+  // "Pot of yogurt" and "tbsp oil" have an amount, but "pot noodle" has none.
+  const impliesOne =
+    portionWords.some(word => MEASURE_WORDS.has(word)) ||
+    (portionWords.length > 0 && followingWords[0] === 'of');
+  if (number === null && !impliesOne) {
     return null;
   }
   return {

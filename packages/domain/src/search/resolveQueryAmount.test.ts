@@ -1,5 +1,5 @@
 import { createTestFood } from '../../../../tests/support/testFoods';
-import { resolveQueryAmount } from './resolveQueryAmount';
+import { resolveQueryAmount, resolveSizeWord } from './resolveQueryAmount';
 
 function createFoodWithPortions(labels: string[]) {
   return createTestFood({
@@ -11,7 +11,7 @@ describe('resolveQueryAmount', () => {
   it('uses a weight as typed', () => {
     expect(
       resolveQueryAmount(
-        { kind: 'weight', grams: 150 },
+        { kind: 'weight', grams: 150, unit: 'g' },
         createFoodWithPortions([]),
       ),
     ).toEqual({
@@ -21,6 +21,25 @@ describe('resolveQueryAmount', () => {
       grams: 150,
     });
   });
+
+  it.each([
+    [250, { portionLabel: '100 ml', quantity: 2.5, grams: 257.5 }],
+    [20, { portionLabel: null, quantity: 20.6, grams: 20.6 }],
+  ])(
+    'converts %d ml of a drink that is measured by weight',
+    (millilitres, expectedAmount) => {
+      const milk = createTestFood({
+        portions: [{ label: '100 ml', grams: 103 }],
+      });
+
+      expect(
+        resolveQueryAmount(
+          { kind: 'weight', grams: millilitres, unit: 'ml' },
+          milk,
+        ),
+      ).toMatchObject(expectedAmount);
+    },
+  );
 
   it('multiplies the portion by the count', () => {
     const food = createFoodWithPortions(['medium slice']);
@@ -46,6 +65,7 @@ describe('resolveQueryAmount', () => {
     [2, ['large'], ['egg', 'large egg'], 'large egg'],
     [1, ['can'], ['half a can', 'can'], 'can'],
     [1, ['can'], ['glass', 'container'], 'container'],
+    [2, ['cup'], ['mug', 'large mug'], 'mug'],
     [1, ['piece'], ['medium slice'], 'medium slice'],
     [1, ['serving'], ['half a can', 'can'], 'half a can'],
     [1, [], ['serving', 'pack'], 'serving'],
@@ -67,12 +87,29 @@ describe('resolveQueryAmount', () => {
     [0.5, [], ['slice']],
     [6, [], ['serving', 'pack']],
     [10, [], ['handful']],
+    [2, [], ['tablespoon', '100 ml']],
   ])('returns null for %s %j among %j', (count, portionWords, labels) => {
     expect(
       resolveQueryAmount(
         { kind: 'count', count, portionWords },
         createFoodWithPortions(labels),
       ),
+    ).toBeNull();
+  });
+});
+
+describe('resolveSizeWord', () => {
+  it('chooses the portion of the typed size', () => {
+    const banana = createFoodWithPortions(['medium banana', 'large banana']);
+
+    expect(resolveSizeWord('large banana', banana)?.portionLabel).toBe(
+      'large banana',
+    );
+  });
+
+  it('returns null when the word is part of the name', () => {
+    expect(
+      resolveSizeWord('double cream', createFoodWithPortions(['tablespoon'])),
     ).toBeNull();
   });
 });

@@ -1,6 +1,9 @@
 import {
   createGramsAmount,
   createPortionAmount,
+  isAmountInRange,
+  VOLUME_PORTION_LABEL,
+  VOLUME_PORTION_ML,
   type FoodAmount,
 } from '../diary';
 import type { Food, Portion } from '../nutrition';
@@ -8,7 +11,7 @@ import { roundDecimal } from '../text';
 import type { QueryAmount } from './readLeadingAmount';
 
 /** In "10 grapes" the count is of grapes, not of these. */
-const BULK_LABEL_PATTERN = /\b(handful|serving)$/;
+const BULK_LABEL_PATTERN = /\b(handful|serving|ml)$/;
 const PARTIAL_LABEL_PATTERN = /^(half|third of|quarter of) an? /;
 const CONTAINER_WORDS = [
   'bag',
@@ -21,6 +24,7 @@ const CONTAINER_WORDS = [
   'tub',
 ];
 const UNNAMED_CONTAINER_PATTERN = /\b(pack|bag|container)$/;
+const SIZE_WORDS = ['small', 'medium', 'large', 'single', 'double'];
 
 function hasWords({ label }: Portion, words: string[]): boolean {
   const labelWords = label.split(' ');
@@ -53,6 +57,12 @@ function findNamedPortion(
   if (namedPortion !== undefined) {
     return namedPortion;
   }
+  if (portionWords.includes('cup')) {
+    return findNamedPortion(
+      portions,
+      portionWords.map(word => (word === 'cup' ? 'mug' : word)),
+    );
+  }
   const phrase = portionWords.join(' ');
   if (phrase === 'piece' || phrase === 'medium') {
     return findItemPortion(portions, 1);
@@ -80,6 +90,35 @@ function findPortion(
     : findNamedPortion(wholePortions, portionWords);
 }
 
+/** Without a known density, a millilitre counts as a gram. */
+function resolveVolume(millilitres: number, food: Food): FoodAmount {
+  const portion = food.portions.find(
+    ({ label }) => label === VOLUME_PORTION_LABEL,
+  );
+  if (portion === undefined) {
+    return createGramsAmount(millilitres);
+  }
+  const amount = createPortionAmount(
+    portion,
+    roundDecimal(millilitres / VOLUME_PORTION_ML, 2),
+  );
+  return isAmountInRange(amount)
+    ? amount
+    : createGramsAmount(roundDecimal(amount.grams, 1));
+}
+
+/** One portion of the size that `searchText` starts with, as in "large banana". */
+export function resolveSizeWord(
+  searchText: string,
+  food: Food,
+): FoodAmount | null {
+  const [firstWord = ''] = searchText.split(' ');
+  const portion = SIZE_WORDS.includes(firstWord)
+    ? food.portions.find(({ label }) => label.startsWith(`${firstWord} `))
+    : undefined;
+  return portion === undefined ? null : createPortionAmount(portion, 1);
+}
+
 /**
  * Applies a typed `amount` to `food`. Returns null, rather than a guess, if the
  * food has no such portion. The result is not checked against the entry limits.
@@ -89,7 +128,9 @@ export function resolveQueryAmount(
   food: Food,
 ): FoodAmount | null {
   if (amount.kind === 'weight') {
-    return createGramsAmount(amount.grams);
+    return amount.unit === 'ml'
+      ? resolveVolume(amount.grams, food)
+      : createGramsAmount(amount.grams);
   }
   const portion = findPortion(food, amount.count, amount.portionWords);
   if (portion === undefined) {

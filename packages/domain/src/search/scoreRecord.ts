@@ -1,6 +1,7 @@
 import type { CatalogRecord } from '../catalog';
 import type { Interpretation } from './interpretQuery';
 import type { TermMatches } from './matchTerm';
+import { extractTerms } from './terms';
 
 const WEIGHTS = {
   /** How well the food accounts for the query's words. */
@@ -14,7 +15,12 @@ const WEIGHTS = {
   generic: 1.25,
   alias: -0.2,
   omittedWord: -1.75,
+  /** "Richmond sausages" means the regular product, even if the meat-free one is scanned more. */
+  unrequestedVariant: -1,
 };
+const VARIANT_TERMS = new Set(
+  extractTerms('decaf diet free light lighter plant protein vegan veggie zero'),
+);
 const KEYWORD_QUALITY = 0.7;
 const FINAL_BRAND_SCORE = 0.5;
 const REORDERED_HEAD_NOUN_SCORE = 0.35;
@@ -49,6 +55,20 @@ function calculateCoverage(words: TermMatches[], terms: string[]): number {
   return Math.min(1, qualitySum / terms.length);
 }
 
+function isUnrequestedVariant(
+  words: TermMatches[],
+  nameTerms: string[],
+): boolean {
+  // "Free range" is not a variant.
+  const variantTerms = nameTerms.filter(
+    (term, index) =>
+      VARIANT_TERMS.has(term) && nameTerms[index + 1] !== 'range',
+  );
+  return (
+    variantTerms.length > 0 && calculateCoverage(words, variantTerms) === 0
+  );
+}
+
 /** How relevant `record` is to a query whose every word it matches. */
 export function scoreRecord(
   record: CatalogRecord,
@@ -72,6 +92,9 @@ export function scoreRecord(
       (WEIGHTS.queryCoverage * qualitySum) / words.length +
       WEIGHTS.nameCoverage * calculateCoverage(words, nameTerms) +
       WEIGHTS.headNoun * scoreHeadNoun(words, headNoun, brandTerms) +
+      (isUnrequestedVariant(words, nameTerms)
+        ? WEIGHTS.unrequestedVariant
+        : 0) +
       (nameIndex > 0 ? WEIGHTS.alias : 0)
     );
   });

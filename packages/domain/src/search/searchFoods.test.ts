@@ -39,6 +39,8 @@ const RECORDS = [
   createRecord(BAKED_POTATO, 0.8, ['jacket potato']),
   createRecord(createProduct('Asda', 'Bananas'), 0.5),
   createRecord(createProduct('Tesco', 'Bananas'), 1),
+  createRecord(createProduct('Richmond', 'Thick pork sausages'), 0.7),
+  createRecord(createProduct('Richmond', 'Thick vegan sausages'), 0.9),
 ];
 const index = buildFoodIndex(RECORDS);
 
@@ -84,6 +86,23 @@ describe('searchLocalFoods', () => {
     ]);
   });
 
+  it('lists a generic food for each part of a meal', () => {
+    expect(
+      searchGroups('jacket potato with peas')[0]?.foods.map(food => food.name),
+    ).toEqual(['Baked potato', 'Peas']);
+  });
+
+  it('does not split words that describe one food', () => {
+    expect(searchGroups('mango and banana bread')).toEqual([]);
+  });
+
+  it.each([
+    ['richmond sausages', 'Thick pork sausages'],
+    ['richmond vegan sausages', 'Thick vegan sausages'],
+  ])('ranks first for "%s" the product "%s"', (text, expectedName) => {
+    expect(searchGroups(text)[0]?.foods[0]?.name).toBe(expectedName);
+  });
+
   it('does not correct a word that is frequent in the whole catalog', () => {
     const partialIndex = buildFoodIndex(RECORDS);
     partialIndex.setFrequency('tango', 70);
@@ -93,7 +112,7 @@ describe('searchLocalFoods', () => {
     ).toEqual([]);
   });
 
-  it.each(['', '   ', '🍌', '(*)', 'zzqqxx'])(
+  it.each(['', '   ', '🍌', '(*)', 'zzqqxx', 'havana'])(
     'finds nothing for "%s"',
     text => {
       expect(searchGroups(text)).toEqual([]);

@@ -3,6 +3,7 @@ import type { Food } from '../nutrition';
 import { listFallbackQueries } from './fallbackQueries';
 import type { FoodIndex } from './FoodIndex';
 import { interpretQuery } from './interpretQuery';
+import { findMealPartFoods } from './mealParts';
 import { searchOwnFoods, type OwnFoodIndex } from './ownFoods';
 import { rankRecords, type ScoredRecord } from './rankRecords';
 
@@ -50,10 +51,14 @@ export function searchLocalFoods(
 ): FoodGroup[] {
   const interpretations = interpretQuery(catalogIndex, text);
   const results = rankRecords(catalogIndex, interpretations);
-  const genericFoods = selectBestFoods(
-    results.filter(({ record }) => record.isGeneric),
-    GROUP_LIMITS.generic,
-  );
+  const partFoods = findMealPartFoods(catalogIndex, text, results);
+  const isMeal = partFoods.length > 0;
+  const genericFoods = isMeal
+    ? partFoods
+    : selectBestFoods(
+        results.filter(({ record }) => record.isGeneric),
+        GROUP_LIMITS.generic,
+      );
   const brandedFoods = selectBestFoods(
     results.filter(({ record }) => !record.isGeneric),
     GROUP_LIMITS.branded,
@@ -80,7 +85,7 @@ export function searchLocalFoods(
     foods: excludeFoods(brandedFoods, ownFoods),
   };
   return removeEmptyGroups(
-    results[0]?.record.isGeneric
+    isMeal || results[0]?.record.isGeneric
       ? [own, generic, branded]
       : [own, branded, generic],
   );

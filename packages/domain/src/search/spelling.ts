@@ -49,7 +49,11 @@ function correctUnknownTerm(index: FoodIndex, term: string): string[] {
   ) {
     return corrections;
   }
-  return index.findSimilarTerms(term, 2).filter(isKnown);
+  // Two edits that change the first letter make another word: "carling", "warming".
+  const twoEditTerms = index
+    .findSimilarTerms(term, 2)
+    .filter(candidate => candidate[0] === term[0] && isKnown(candidate));
+  return [...corrections, ...twoEditTerms];
 }
 
 /** Whether `term` is `candidate` with a letter omitted, two swapped, or the same sound. */

@@ -50,6 +50,7 @@ export const SYNONYMS: Readonly<Record<string, readonly string[]>> = {
   // Spellings
   bean: ['beanz'],
   bhaji: ['bhajia', 'bhajee', 'baji'],
+  cappuccino: ['cappucino', 'capuccino', 'capucino'],
   chapati: ['chapatti', 'chappati'],
   chilli: ['chili', 'chile'],
   dal: ['dahl', 'dhal', 'daal'],
