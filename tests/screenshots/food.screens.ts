@@ -70,6 +70,14 @@ test('logging as a new patient', async ({ page }) => {
   await captureWithText(page, 'add-food-empty', 'What did you have?');
   await page.getByRole('searchbox').fill('qqzzxx');
   await captureWithText(page, 'no-results', 'No foods found');
+  await page.getByRole('searchbox').fill(UNKNOWN_BARCODE);
+  await captureWithText(page, 'search-unknown-barcode', /know that barcode/);
+  await page.getByRole('searchbox').fill('can of coke');
+  await captureWithText(page, 'search-brand', 'Brands');
+  await page.getByRole('searchbox').fill('250ml milk');
+  await clickButton(page, /^Semi-skimmed milk/);
+  await captureWithText(page, 'portion-drink', 'What this adds to your day');
+  await clickButton(page, 'Back');
   await page.route('**/searchFoods', route => route.abort());
   await page.getByRole('searchbox').fill('qqzzxxy');
   await captureWithText(page, 'search-failed', "We couldn't load more foods");

@@ -9,9 +9,27 @@ import { Column } from '../Column';
 import { EmptyState } from '../EmptyState';
 import { ListSkeleton } from '../ListSkeleton';
 
+const MISTYPED_BARCODE_PATTERN = /^[\d -]{6,}$/;
+
 interface FoodListFooterProps {
   list: FoodList;
   onCreateFood: () => void;
+}
+
+function getNoResultsMessage({
+  status,
+  barcode,
+  searchText,
+}: FoodList): string {
+  if (status !== 'complete') {
+    return 'Nothing on this phone matches, but you can add the food yourself.';
+  }
+  if (barcode !== null) {
+    return "We don't know that barcode. Search by name, or add the food yourself.";
+  }
+  return MISTYPED_BARCODE_PATTERN.test(searchText)
+    ? "If that's a barcode, check each digit under the bars."
+    : 'Try fewer words, or add the food yourself.';
 }
 
 /** The loading, error and empty states, below whatever rows there are. */
@@ -57,16 +75,12 @@ export function FoodListFooter({
         </Card>
       );
     }
-    const message =
-      status === 'complete'
-        ? 'Try fewer words, or add the food yourself.'
-        : 'Nothing on this phone matches, but you can add the food yourself.';
     return (
       <Card>
         <EmptyState
           illustration="search"
           title="No foods found"
-          message={message}
+          message={getNoResultsMessage(list)}
           action={createAction}
         />
       </Card>

@@ -8,7 +8,7 @@ const RECENT_OATS = { food: TEST_FOOD, amount: createGramsAmount(53) };
 function buildRow(query, recentFoods = []) {
   const [row] = buildFoodListRows(
     [{ kind: 'generic', foods: [TEST_FOOD] }],
-    parseFoodQuery(query).amount,
+    parseFoodQuery(query),
     recentFoods,
   );
   return row;

@@ -2,11 +2,12 @@ import {
   getDefaultAmount,
   isAmountInRange,
   resolveQueryAmount,
+  resolveSizeWord,
   type Food,
   type FoodAmount,
   type FoodGroup,
+  type FoodQuery,
   type MeasuredFood,
-  type QueryAmount,
 } from '@sorrel/domain';
 import type { OwnFoods } from './useOwnFoods';
 
@@ -55,12 +56,15 @@ export function listOwnFoodSections({
 
 function chooseAmount(
   food: Food,
-  typedAmount: QueryAmount | null,
+  { searchText, amount: typedAmount }: FoodQuery,
   lastAmount: FoodAmount | undefined,
 ): Pick<FoodListRow, 'amount' | 'canQuickAdd'> {
   const usualAmount = lastAmount ?? getDefaultAmount(food);
   if (typedAmount === null) {
-    return { amount: usualAmount, canQuickAdd: true };
+    return {
+      amount: resolveSizeWord(searchText, food) ?? usualAmount,
+      canQuickAdd: true,
+    };
   }
   const amount = resolveQueryAmount(typedAmount, food);
   return amount === null
@@ -71,7 +75,7 @@ function chooseAmount(
 /** A row's amount is the typed one, else the last one logged, else the food's default. */
 export function buildFoodListRows(
   sections: readonly FoodSection[],
-  typedAmount: QueryAmount | null,
+  query: FoodQuery,
   recentFoods: readonly MeasuredFood[],
 ): FoodListRow[] {
   const lastAmounts = new Map(
@@ -80,7 +84,7 @@ export function buildFoodListRows(
   return sections.flatMap(({ kind, foods }) =>
     foods.map((food, index) => ({
       food,
-      ...chooseAmount(food, typedAmount, lastAmounts.get(food.id)),
+      ...chooseAmount(food, query, lastAmounts.get(food.id)),
       sectionKind: kind,
       isFirst: index === 0,
       isLast: index === foods.length - 1,

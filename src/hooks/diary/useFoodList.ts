@@ -9,7 +9,7 @@ import { useOwnFoods } from './useOwnFoods';
 
 export interface FoodList extends Pick<
   FoodSearch,
-  'status' | 'searchText' | 'retrySearch'
+  'status' | 'searchText' | 'barcode' | 'retrySearch'
 > {
   rows: FoodListRow[];
 }
@@ -17,24 +17,23 @@ export interface FoodList extends Pick<
 /** Returns the results for query, or the patient's own foods while it is empty. */
 export function useFoodList(query: string): FoodList {
   const ownFoods = useOwnFoods();
-  const { groups, amount, status, searchText, retrySearch } = useFoodSearch(
-    useDeferredValue(query),
-    ownFoods.allFoods,
-  );
+  const { groups, amount, status, searchText, barcode, retrySearch } =
+    useFoodSearch(useDeferredValue(query), ownFoods.allFoods);
   const isIdle = status === 'idle';
   const rows = useMemo(
     () =>
       buildFoodListRows(
         isIdle ? listOwnFoodSections(ownFoods) : groups,
-        amount,
+        { searchText, amount },
         ownFoods.recentFoods,
       ),
-    [isIdle, ownFoods, groups, amount],
+    [isIdle, ownFoods, groups, searchText, amount],
   );
   return {
     rows,
     status: ownFoods.isLoading ? 'searching' : status,
     searchText,
+    barcode,
     retrySearch,
   };
 }

@@ -72,7 +72,8 @@ describe('useFoodSearch', () => {
     expect(server.requests).toEqual([{ query: 'por' }, { query: 'porridge' }]);
   });
 
-  it('discards a slow response to an earlier query', async () => {
+  // One request is in flight at a time, so this is the latest that a response can be.
+  it('discards a response to "por" that arrives after "porridge" is typed', async () => {
     const { rerender, server, listGroupKinds, waitForRequestCount } =
       await renderSearch('por');
 
@@ -122,5 +123,50 @@ describe('useFoodSearch', () => {
     await waitForRequestCount(2);
 
     expect(server.requests[1]).toEqual({ query: 'porridge' });
+  });
+});
+
+describe('useFoodSearch with a barcode', () => {
+  function renderBarcodeSearch(query: string, ownFoods = NO_OWN_FOODS) {
+    return renderFoodHook(
+      (text: string) => useFoodSearch(text, ownFoods),
+      query,
+    );
+  }
+
+  it('finds a bundled product by a number typed with spaces', async () => {
+    const { result } = await renderBarcodeSearch('5 010029 000016');
+
+    await waitFor(() =>
+      expect(result.current).toMatchObject({
+        amount: null,
+        groups: [{ foods: [{ name: 'Weetabix' }] }],
+      }),
+    );
+  });
+
+  it('prefers an own food to the bundled product', async () => {
+    const food = createTestFood({ id: 'custom-1', barcode: '5010029000016' });
+
+    const { result } = await renderBarcodeSearch('5010029000016', [food]);
+
+    await waitFor(() =>
+      expect(result.current.groups).toEqual([{ kind: 'own', foods: [food] }]),
+    );
+  });
+
+  it('lists the product that the server finds', async () => {
+    const { result, server } = await renderBarcodeSearch('5012345678900');
+    await waitFor(() =>
+      expect(server.requests).toEqual([{ barcode: '5012345678900' }]),
+    );
+
+    server.answerOldestCall({ food: SERVER_FOOD });
+
+    await waitFor(() =>
+      expect(result.current.groups).toEqual([
+        { kind: 'branded', foods: [SERVER_FOOD] },
+      ]),
+    );
   });
 });

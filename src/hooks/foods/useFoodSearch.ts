@@ -1,6 +1,7 @@
 import {
   appendServerFoods,
   buildOwnFoodIndex,
+  normalizeBarcode,
   parseFoodQuery,
   searchLocalFoods,
   type Food,
@@ -10,12 +11,15 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { loadBundledFoodIndex } from '../../services/bundledFoods.service';
+import { useBarcodeSearch } from './useBarcodeSearch';
 import {
   useServerFoodSearch,
   type ServerFoodSearch,
 } from './useServerFoodSearch';
 
 export interface FoodSearch extends FoodQuery {
+  /** Normalized, if the whole query is a barcode. */
+  barcode: string | null;
   /** In display order. No group is empty. */
   groups: FoodGroup[];
   /**
@@ -26,14 +30,10 @@ export interface FoodSearch extends FoodQuery {
   retrySearch: () => void;
 }
 
-/**
- * Searches for `query`, which may include an amount. `ownFoods` is a memoized
- * list of the patient's favourite, custom and recent foods.
- */
-export function useFoodSearch(
+function useTextSearch(
   query: string,
   ownFoods: readonly Food[],
-): FoodSearch {
+): Omit<FoodSearch, 'barcode'> {
   const { searchText, amount } = useMemo(() => parseFoodQuery(query), [query]);
   const { data: catalogIndex } = useQuery({
     queryKey: ['bundledFoodIndex'],
@@ -66,4 +66,20 @@ export function useFoodSearch(
     status: searchText === '' ? 'idle' : activeStatus,
     retrySearch: server.retrySearch,
   };
+}
+
+/**
+ * Searches for `query`: a barcode, or a food with an optional amount. `ownFoods`
+ * is a memoized list of the patient's favourite, custom and recent foods.
+ */
+export function useFoodSearch(
+  query: string,
+  ownFoods: readonly Food[],
+): FoodSearch {
+  const barcode = normalizeBarcode(query);
+  const textSearch = useTextSearch(barcode === null ? query : '', ownFoods);
+  const barcodeSearch = useBarcodeSearch(barcode, ownFoods);
+  return barcode === null
+    ? { ...textSearch, barcode }
+    : { ...barcodeSearch, barcode, searchText: '', amount: null };
 }

@@ -56,6 +56,7 @@ export function AddFoodScreen({
           navigation.navigate('CustomFood', {
             ...slot,
             name: capitalizeFirstLetter(list.searchText),
+            barcode: list.barcode ?? '',
           })
         }
       />
