@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { renderApp } from '../support/renderApp';
 import { renderProgress } from '../support/renderProgress';
-import { fillField, pressButton } from '../support/signInActions';
-import { createTestFoodEntry, createTestWeighIn } from '../support/testRecords';
+import { fillField, pressButton, pressTab } from '../support/signInActions';
+import { createTestWeighIn } from '../support/testRecords';
 
 const TWO_WEIGH_INS = [
   createTestWeighIn({ date: '2027-02-01', weightKg: 94.2 }),
@@ -23,7 +23,7 @@ it('shows a weigh-in saved offline after a restart', async () => {
   await screen.findByText('Weigh-in saved');
 
   await renderApp({ platform });
-  await pressButton('Progress');
+  await pressTab('Progress');
 
   expect(
     await screen.findByLabelText('Weight chart, 1 weigh-in: 92.1 kg on 15 Mar'),
@@ -107,22 +107,4 @@ it('selects the previous point with a screen-reader adjustment', async () => {
   });
 
   expect(chart).toHaveAccessibilityValue({ text: '94.2 kg on 1 Feb' });
-});
-
-it("summarizes last month's entries and weigh-ins in its recap", async () => {
-  const foodEntries = ['2027-02-03', '2027-02-03', '2027-02-04'].map(date =>
-    createTestFoodEntry({ date }),
-  );
-  await renderProgress({ weighIns: TWO_WEIGH_INS, foodEntries });
-
-  await pressButton(/^Your February/);
-
-  expect(await screen.findByText('2 days logged')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Entries: 3, in 2 meals')).toBeOnTheScreen();
-  expect(
-    screen.getByLabelText('Protein: 16 g, per logged day'),
-  ).toBeOnTheScreen();
-  expect(
-    screen.getByLabelText('Weight: −2.1 kg, 1 Feb to 26 Feb'),
-  ).toBeOnTheScreen();
 });

@@ -91,6 +91,14 @@ test('1,000 weigh-ins that ended 40 days ago', async ({ page }) => {
   await captureState(page, 'empty-range', 'No weigh-ins in this period');
 });
 
+test('a recap with badges', async ({ page }) => {
+  await openProgress(page);
+  await clickButton(page, 'Connect');
+  await clickButton(page, 'Continue');
+  await clickButton(page, /so far.*Badges/);
+  await captureState(page, 'recap-badges', /\d badges earned/);
+});
+
 test('before the first pull', async ({ page }) => {
   await page.route(/Firestore\/Listen/, route =>
     route.request().postData()?.includes('weighIns')

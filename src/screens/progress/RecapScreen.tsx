@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { CardSkeleton } from '../../components/CardSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { LoggedDaysCard } from '../../components/recaps/LoggedDaysCard';
+import { RecapBadgesCard } from '../../components/recaps/RecapBadgesCard';
 import { RecapMonthSelector } from '../../components/recaps/RecapMonthSelector';
 import { RecapStatisticsGrid } from '../../components/recaps/RecapStatisticsGrid';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -40,6 +41,7 @@ export function RecapScreen({
       <>
         {recap.entryCount > 0 && <LoggedDaysCard recap={recap} />}
         <RecapStatisticsGrid recap={recap} />
+        {recap.badges.length > 0 && <RecapBadgesCard badges={recap.badges} />}
       </>
     );
   }
