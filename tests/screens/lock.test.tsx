@@ -13,6 +13,7 @@ import {
 import {
   findTodayTab,
   pressButton,
+  pressTab,
   submitCredentials,
 } from '../support/signInActions';
 import { createTestMessage, listServerMessages } from '../support/testMessages';
@@ -157,7 +158,7 @@ describe('while locked', () => {
 
   it('leaves a reply unread although Messages is open', async () => {
     const { patient, platform } = await renderUnlockedApp();
-    await pressButton('Messages');
+    await pressTab('Messages');
     await resumeAfter(platform, 61_000);
 
     await createTestMessage(patient.uid, { author: 'pharmacist' });

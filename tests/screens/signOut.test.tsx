@@ -7,7 +7,11 @@ import {
   renderSettings,
   signOutFromSettings,
 } from '../support/settingsActions';
-import { pressButton, submitCredentials } from '../support/signInActions';
+import {
+  pressButton,
+  pressTab,
+  submitCredentials,
+} from '../support/signInActions';
 import { saveServerEntries } from '../support/testDiary';
 import { createTestMessage } from '../support/testMessages';
 import { readServerProfile } from '../support/testProfiles';
@@ -31,7 +35,7 @@ async function switchAccounts() {
   await findEntry('Porridge oats');
   await screen.findByLabelText('Messages, 1 unread');
   await setOnline(platform, false);
-  await pressButton('Progress');
+  await pressTab('Progress');
   await pressButton('Add photo');
   await pressButton('Choose from library');
   await pressButton('Save photo');
@@ -63,7 +67,7 @@ it("shows a second account none of the first one's data", async () => {
 
   expect(screen.queryByText(/Porridge oats/)).toBeNull();
   expect(screen.queryByLabelText('Messages, 1 unread')).toBeNull();
-  await pressButton('Progress');
+  await pressTab('Progress');
   await screen.findByLabelText('Add photo');
   expect(screen.queryByLabelText(PHOTO_LABEL)).toBeNull();
   await pressButton('Settings');
@@ -76,7 +80,7 @@ it('restores the photos and the outbox of the first account', async () => {
   await pressButton('Settings');
   await signOutFromSettings();
   await submitCredentials(firstPatient);
-  await pressButton('Progress');
+  await pressTab('Progress');
 
   expect(await screen.findByLabelText(PHOTO_LABEL)).toBeOnTheScreen();
   await waitFor(async () =>
