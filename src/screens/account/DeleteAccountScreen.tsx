@@ -53,9 +53,7 @@ export function DeleteAccountScreen(): ReactNode {
           returnKeyType="done"
         />
       </Card>
-      <Card>
-        <ReauthenticationFields control={control} />
-      </Card>
+      <ReauthenticationFields control={control} />
     </ScrollScreen>
   );
 }
