@@ -1,4 +1,4 @@
-import { formatFoodSummary, formatShortAmount } from '@sorrel/domain';
+import { formatCompactAmount, formatFoodSummary } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
@@ -21,7 +21,7 @@ interface FoodRowProps {
 export function FoodRow({ row, quickAdd, onOpen }: FoodRowProps): ReactNode {
   const { food, amount } = row;
   const summary = formatFoodSummary(food);
-  const amountText = formatShortAmount(amount, food.unit);
+  const amountText = formatCompactAmount(amount, food.unit);
   const addedEntry = quickAdd.findAddedEntry(row);
   return (
     <Row gap="xs" align="stretch">

@@ -1,4 +1,8 @@
-import type { FoodCategory } from '@sorrel/domain';
+import {
+  VOLUME_PORTION_LABEL,
+  type Food,
+  type FoodCategory,
+} from '@sorrel/domain';
 import type { FoodListRow } from '../../hooks/diary/foodListRows';
 import type { IconName } from '../Icon';
 
@@ -20,6 +24,16 @@ const CATEGORY_ICONS: Record<FoodCategory, IconName> = {
   vegetable: 'carrot',
 };
 
+function isLiquidDairy({ category, portions }: Food): boolean {
+  return (
+    category === 'dairy' &&
+    portions.some(({ label }) => label === VOLUME_PORTION_LABEL)
+  );
+}
+
 export function getFoodIcon({ sectionKind, food }: FoodListRow): IconName {
-  return sectionKind === 'favorite' ? 'star' : CATEGORY_ICONS[food.category];
+  if (sectionKind === 'favorite') {
+    return 'star';
+  }
+  return CATEGORY_ICONS[isLiquidDairy(food) ? 'drink' : food.category];
 }

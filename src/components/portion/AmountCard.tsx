@@ -1,6 +1,8 @@
 import {
   capitalizeFirstLetter,
+  formatAmount,
   formatGrams,
+  VOLUME_PORTION_LABEL,
   type AmountInput,
   type Food,
   type FoodAmount,
@@ -27,9 +29,12 @@ function getCaption(
   if (portion === null) {
     return UNIT_NAMES[unit];
   }
-  return amount
-    ? formatGrams(amount.grams, unit)
-    : `${formatGrams(portion.grams, unit)} each`;
+  if (amount === null) {
+    return `${formatGrams(portion.grams, unit)} each`;
+  }
+  return portion.label === VOLUME_PORTION_LABEL
+    ? formatAmount(amount, unit)
+    : formatGrams(amount.grams, unit);
 }
 
 export function AmountCard({

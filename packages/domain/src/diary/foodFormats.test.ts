@@ -2,6 +2,7 @@ import { createTestFood } from '../../../../tests/support/testFoods';
 import { createGramsAmount, createPortionAmount } from './amounts';
 import {
   formatAmount,
+  formatCompactAmount,
   formatFoodSummary,
   formatShortAmount,
 } from './foodFormats';
@@ -20,6 +21,16 @@ it.each([
 ])('formats %d of portion %j as %j', (count, label, expected) => {
   expect(
     formatShortAmount(createPortionAmount({ label, grams: 10 }, count), 'g'),
+  ).toBe(expected);
+});
+
+it.each([
+  ['serving', '45 g'],
+  ['tablespoon', '3 tbsp'],
+  ['slice', '3 slices'],
+])('formats 3 of portion %j compactly as %j', (label, expected) => {
+  expect(
+    formatCompactAmount(createPortionAmount({ label, grams: 15 }, 3), 'g'),
   ).toBe(expected);
 });
 

@@ -73,6 +73,19 @@ export function formatShortAmount(
     : formatPortionCount(amount.quantity, amount.portionLabel);
 }
 
+/** For a narrow column: "3 tbsp", and the weight of a serving, whose name says nothing of its size. */
+export function formatCompactAmount(
+  amount: FoodAmount,
+  unit: Food['unit'],
+): string {
+  if (amount.portionLabel === 'serving') {
+    return formatGrams(amount.grams, unit);
+  }
+  return formatShortAmount(amount, unit)
+    .replace(/tablespoons?/, 'tbsp')
+    .replace(/teaspoons?/, 'tsp');
+}
+
 /** "53 g" or "2 slices (72 g)" */
 export function formatAmount(amount: FoodAmount, unit: Food['unit']): string {
   const shortAmount = formatShortAmount(amount, unit);

@@ -3,7 +3,6 @@ export * from './foodCallables';
 export * from './FoodIndex';
 export { buildOwnFoodIndex } from './ownFoods';
 export * from './parseFoodQuery';
-export type { QueryAmount } from './readLeadingAmount';
 export * from './resolveQueryAmount';
 export * from './searchFoods';
 export { MAX_UNKNOWN_TERM_FREQUENCY } from './spelling';

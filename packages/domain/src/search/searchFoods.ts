@@ -16,18 +16,21 @@ export interface FoodGroup {
 const GROUP_LIMITS = { own: 6, generic: 6, branded: 12 };
 const SERVER_RESULT_LIMIT = 50;
 /** A food this far below its group's best would only push the next group down. */
-const MAX_SCORE_GAP = 4;
+const MAX_SCORE_GAPS = { generic: 4, branded: 5 };
 const RESULTS_PER_FALLBACK = 3;
 
 function decodeFoods(results: ScoredRecord[], limit: number): Food[] {
   return results.slice(0, limit).map(({ record }) => decodeCatalogFood(record));
 }
 
-function selectBestFoods(results: ScoredRecord[], limit: number): Food[] {
-  const minScore = (results[0]?.score ?? 0) - MAX_SCORE_GAP;
+function selectBestFoods(
+  results: ScoredRecord[],
+  kind: 'generic' | 'branded',
+): Food[] {
+  const minScore = (results[0]?.score ?? 0) - MAX_SCORE_GAPS[kind];
   return decodeFoods(
     results.filter(({ score }) => score >= minScore),
-    limit,
+    GROUP_LIMITS[kind],
   );
 }
 
@@ -57,11 +60,11 @@ export function searchLocalFoods(
     ? partFoods
     : selectBestFoods(
         results.filter(({ record }) => record.isGeneric),
-        GROUP_LIMITS.generic,
+        'generic',
       );
   const brandedFoods = selectBestFoods(
     results.filter(({ record }) => !record.isGeneric),
-    GROUP_LIMITS.branded,
+    'branded',
   );
 
   // Only the catalog has aliases, so it finds some own foods that ownIndex misses.
