@@ -71,7 +71,7 @@ export function bundleBackoffice(outputDirectory: string): void {
     .map(fileName => join(assetDirectory, fileName));
   for (const sourceMapPath of sourceMapPaths) {
     assertNoDevSources(sourceMapPath);
-    // Hosting publishes the whole directory.
+    // The web server publishes the whole directory.
     rmSync(sourceMapPath);
   }
 }
