@@ -1,9 +1,15 @@
-import type { Page, Route } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { writeMessages } from '../../dev/seed/messageDocuments';
 import { expect, test } from '../browser/support/fixtures';
-import { openMessagesTab, sendMessage } from '../browser/support/messages';
+import {
+  createLongThread,
+  openMessagesTab,
+  scrollUntilVisible,
+  sendMessage,
+} from '../browser/support/messages';
 import { openPreview, setClock, setOnline } from '../browser/support/preview';
+import { SMALL_PHONE_VIEWPORT } from '../browser/support/viewports';
 import { createTestPatient } from '../support/testUsers';
 import { captureScreen } from './support/captureScreen';
 
@@ -104,6 +110,38 @@ test('outside service hours', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Get medical help' }).click();
   await captureState(page, 'medical-help', 'Call 999 or go to A&E');
+});
+
+/** Scrolls on the small phone, whose scroll position also shows the row on the large one. */
+async function captureOlderMessagesRow(page: Page, name: string, row: Locator) {
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await scrollUntilVisible(page, row);
+  await captureScreen(page, `messages/${name}`);
+}
+
+test('earlier messages', async ({ page }) => {
+  const patient = await createTestPatient();
+  await createLongThread(patient.uid, 34);
+  await openPreview(page, patient);
+  await openMessagesTab(page);
+  await expect(page.getByText('Message 34')).toBeVisible();
+
+  await setOnline(page, false);
+  await captureOlderMessagesRow(
+    page,
+    'earlier-offline',
+    page.getByText('Connect to see earlier messages'),
+  );
+
+  // Firestore fails a query once its connection has had no response for 10 s.
+  await page.route(LISTEN_URL, () => undefined);
+  await setOnline(page, true);
+  const button = page.getByRole('button', { name: 'Show earlier messages' });
+  await button.click({ force: true });
+  await captureOlderMessagesRow(page, 'earlier-loading', button);
+  const failure = page.getByText("We couldn't load earlier messages");
+  await expect(failure).toBeVisible();
+  await captureOlderMessagesRow(page, 'earlier-failed', failure);
 });
 
 test('empty', async ({ page }) => {

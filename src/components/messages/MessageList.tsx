@@ -26,6 +26,13 @@ export function MessageList({ ref, messages }: MessageListProps): ReactNode {
   const newestFirst = useMemo(() => [...messages].reverse(), [messages]);
   const isAwaitingReply = newestFirst[0]?.sender === 'patient';
 
+  // The failure banner changes the content length, which fires this event again.
+  function handleEndReached(): void {
+    if (feed.store.getState().olderPageStatus !== 'failed') {
+      void feed.loadOlderMessages();
+    }
+  }
+
   function renderMessage({
     item,
     index,
@@ -59,8 +66,10 @@ export function MessageList({ ref, messages }: MessageListProps): ReactNode {
       renderItem={renderMessage}
       ListHeaderComponent={isAwaitingReply ? ReplyAlertPrompt : null}
       ListFooterComponent={OlderMessagesStatus}
-      onEndReached={feed.loadOlderMessages}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={0.5}
+      // On Android, clipping detaches the rows that SCROLL_ANCHOR counts by index.
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHOR}
