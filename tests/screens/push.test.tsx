@@ -4,6 +4,8 @@ import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { listPushTokens } from '../../functions/src/push/pushTokens';
 import { removeSession } from '../../src/storage/sessionStorage';
 import { closeApp, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/signInActions';
+import { createTestMessage } from '../support/testMessages';
 import { createTestPatient } from '../support/testUsers';
 
 function waitForTokens(userId: string, expected: string[]) {
@@ -13,14 +15,20 @@ function waitForTokens(userId: string, expected: string[]) {
   );
 }
 
-it('unregisters the token on reconnecting after an offline sign-out', async () => {
+/** Resolves once the token is registered. */
+async function renderWithPush(platform = createFakePlatform()) {
   const patient = await createTestPatient();
-  const { platform } = await renderApp({ patient });
+  await renderApp({ patient, platform, hasPushService: true });
   await waitForTokens(patient.uid, [await platform.pushService.register()]);
+  return { patient, platform };
+}
+
+it('unregisters the token on reconnecting after an offline sign-out', async () => {
+  const { patient, platform } = await renderWithPush();
   await closeApp();
   platform.networkMonitor.setOnline(false);
   await removeSession(platform);
-  await renderApp({ platform });
+  await renderApp({ platform, hasPushService: true });
 
   await act(async () => platform.networkMonitor.setOnline(true));
 
@@ -36,7 +44,17 @@ it('opens Messages when a tap on a push launches the app', async () => {
     wasTapped: true,
   });
 
-  await renderApp({ patient: await createTestPatient(), platform });
+  await renderWithPush(platform);
 
   expect(await screen.findByText('Pharmacy team')).toBeOnTheScreen();
+});
+
+it('offers the notification permission while a reply is awaited', async () => {
+  const { patient, platform } = await renderWithPush();
+  await createTestMessage(patient.uid);
+  await pressButton(/^Messages/);
+
+  await pressButton('Turn on');
+
+  expect(await platform.notificationPermission.getStatus()).toBe('granted');
 });

@@ -1,8 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import {
-  createFakePlatform,
-  type FakePlatform,
-} from '../../dev/fakes/fakePlatform';
+import { type FakePlatform } from '../../dev/fakes/fakePlatform';
 import { selectOption } from '../support/diaryActions';
 import { renderApp } from '../support/renderApp';
 import {
@@ -102,7 +99,7 @@ describe('notifications', () => {
   });
 
   it('tells the server to stop sending', async () => {
-    const { patient } = await renderSettings();
+    const { patient } = await renderSettings({ hasPushService: true });
 
     await pressButton(/Reminders and notifications/);
     await pressSwitch(/^Replies and order updates/);
@@ -111,9 +108,7 @@ describe('notifications', () => {
   });
 
   it('promises no push notification when pushService is null', async () => {
-    await renderSettings({
-      platform: Object.assign(createFakePlatform(), { pushService: null }),
-    });
+    await renderSettings({ hasPushService: false });
 
     await pressButton(/Reminders and notifications/);
 

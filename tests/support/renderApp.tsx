@@ -46,6 +46,11 @@ interface RenderAppOptions {
   patient?: Pick<TestUser, 'email' | 'password'>;
   /** The phone. Passing the same one again restarts the app on it. */
   platform?: FakePlatform;
+  /**
+   * Gives the app `platform.pushService`. It is off by default because token
+   * registration is a function call, which outlasts most tests.
+   */
+  hasPushService?: boolean;
 }
 
 export interface RenderedApp {
@@ -68,6 +73,7 @@ afterEach(closeApp);
 export async function renderApp({
   patient,
   platform = createFakePlatform(),
+  hasPushService = false,
 }: RenderAppOptions = {}): Promise<RenderedApp> {
   await closeApp();
   const firebase = createFirebaseClient(
@@ -77,6 +83,7 @@ export async function renderApp({
   );
   const services: AppServices = {
     ...platform,
+    pushService: hasPushService ? platform.pushService : null,
     firebase,
     config: { websiteUrl: TEST_WEBSITE_URL, appVersion: '1.0.0' },
   };

@@ -8,13 +8,17 @@ import { pressButton } from './signInActions';
 import { createTestPatient, type TestUser } from './testUsers';
 
 export async function renderSettings(
-  options: { patient?: TestUser; platform?: FakePlatform } = {},
+  options: {
+    patient?: TestUser;
+    platform?: FakePlatform;
+    hasPushService?: boolean;
+  } = {},
 ) {
   const {
     patient = await createTestPatient(),
     platform = createFakePlatform(),
   } = options;
-  await renderApp({ patient, platform });
+  await renderApp({ ...options, patient, platform });
   await pressButton('Settings');
   return { patient, platform };
 }
