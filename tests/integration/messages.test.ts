@@ -41,11 +41,15 @@ async function listAuditEvents() {
   return snapshot.docs.map(document => document.data());
 }
 
-function sendReply(body = 'Of course', messageId: string = randomUUID()) {
+function sendReply(
+  overrides: { body?: string; messageId?: string; lastMessageId?: string } = {},
+) {
   return server.call(sendStaffMessageCallable, assistant, {
     userId,
-    messageId,
-    body,
+    messageId: randomUUID(),
+    lastMessageId: null,
+    body: 'Of course',
+    ...overrides,
   });
 }
 
@@ -102,7 +106,7 @@ describe('refreshThread', () => {
 
 describe('sendStaffMessage', () => {
   it("starts a thread with a trimmed message from the caller's role", async () => {
-    await sendReply('  Hello from us\n');
+    await sendReply({ body: '  Hello from us\n' });
 
     expect(await listServerMessages(userId)).toMatchObject([
       {
@@ -115,14 +119,30 @@ describe('sendStaffMessage', () => {
   });
 
   it('leaves the thread answered and read', async () => {
-    await createTestMessage(userId, { sentAt: 1000 });
+    const lastMessageId = await createTestMessage(userId, { sentAt: 1000 });
 
-    await sendReply();
+    await sendReply({ lastMessageId });
 
     expect(await getRefreshedThread()).toMatchObject({
       awaitingReplySince: null,
       staffUnreadCount: 0,
     });
+  });
+
+  it('refuses when the patient has written after lastMessageId', async () => {
+    const lastMessageId = await createTestMessage(userId, { sentAt: 1000 });
+    await createTestMessage(userId, { sentAt: 2000 });
+
+    await expect(sendReply({ lastMessageId })).rejects.toMatchObject({
+      reason: 'thread_changed',
+    });
+  });
+
+  it('accepts a second reply before the first is displayed', async () => {
+    await sendReply();
+    await sendReply();
+
+    expect(await listServerMessages(userId)).toHaveLength(2);
   });
 
   it('records who sent it, without the body', async () => {
@@ -139,17 +159,19 @@ describe('sendStaffMessage', () => {
   });
 
   it('has no second effect when repeated', async () => {
-    await sendReply('Of course', 'reply-1');
-    await sendReply('Of course', 'reply-1');
+    await sendReply({ messageId: 'reply-1' });
+    await sendReply({ messageId: 'reply-1' });
 
     expect(await listServerMessages(userId)).toHaveLength(1);
     expect(await listAuditEvents()).toHaveLength(1);
   });
 
   it('refuses a used messageId with a different body', async () => {
-    await sendReply('Of course', 'reply-1');
+    await sendReply({ messageId: 'reply-1' });
 
-    await expect(sendReply('Sorry, no', 'reply-1')).rejects.toMatchObject({
+    await expect(
+      sendReply({ body: 'Sorry, no', messageId: 'reply-1' }),
+    ).rejects.toMatchObject({
       reason: 'invalid_input',
       field: 'messageId',
     });
@@ -159,14 +181,19 @@ describe('sendStaffMessage', () => {
     ['2,001 characters', 'a'.repeat(2001)],
     ['only spaces', '   '],
   ])('refuses a body of %s', async (_description, body) => {
-    await expect(sendReply(body)).rejects.toMatchObject({
+    await expect(sendReply({ body })).rejects.toMatchObject({
       reason: 'invalid_input',
       field: 'body',
     });
   });
 
   it('refuses a patient as the caller', async () => {
-    const request = { userId, messageId: 'reply-1', body: 'Approved' };
+    const request = {
+      userId,
+      messageId: 'reply-1',
+      lastMessageId: null,
+      body: 'Approved',
+    };
 
     await expect(
       server.call(sendStaffMessageCallable, { uid: userId }, request),

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import {
+  markOrderDeliveredCallable,
   registerPushTokenCallable,
+  reviewOrderCallable,
   sendStaffMessageCallable,
   unregisterPushTokenCallable,
 } from '@sorrel/domain';
@@ -13,6 +15,7 @@ import {
   savePushToken,
 } from '../../functions/src/push/pushTokens';
 import { listServerMessages } from '../support/testMessages';
+import { createTestOrder } from '../support/testOrders';
 import { createTestServer } from '../support/testServer';
 import { createTestPatient, createTestStaff } from '../support/testUsers';
 import type { TestUser } from '../support/testUsers';
@@ -49,6 +52,7 @@ function sendReply(pushSender: PushSender = recordingSender) {
     {
       userId: patient.uid,
       messageId: 'reply-1',
+      lastMessageId: null,
       body: 'Your Wegovy pen is 0.5 mg',
     },
   );
@@ -135,4 +139,62 @@ describe('the push for a reply', () => {
       expect(await listServerMessages(patient.uid)).toHaveLength(1);
     },
   );
+});
+
+describe('the push for an order change', () => {
+  async function decideOrder(
+    decision: 'approve' | 'reject',
+    pushSender: PushSender,
+  ) {
+    const order = await createTestOrder(patient, 'in_review');
+    return createTestServer({ pushSender }).call(
+      reviewOrderCallable,
+      pharmacist,
+      {
+        orderId: order.id,
+        decision,
+        note: null,
+        rejectionReason: 'Wegovy is not suitable',
+        nextOrderOpensOn: null,
+        dateReason: null,
+      },
+    );
+  }
+
+  it.each(['approve', 'reject'] as const)(
+    'does not reveal the decision to %s',
+    async decision => {
+      await decideOrder(decision, recordingSender);
+
+      expect(sentPushes.map(push => push.payload)).toEqual([
+        {
+          title: 'Sorrel',
+          body: "There's an update on your order",
+          data: { type: 'orderUpdated' },
+        },
+      ]);
+    },
+  );
+
+  it('reports a delivery', async () => {
+    const order = await createTestOrder(patient, 'dispatched');
+
+    await createTestServer({ pushSender: recordingSender }).call(
+      markOrderDeliveredCallable,
+      pharmacist,
+      { orderId: order.id },
+    );
+
+    expect(sentPushes).toMatchObject([
+      { payload: { data: { type: 'orderDelivered' } } },
+    ]);
+  });
+
+  it('does not fail the change when the provider rejects', async () => {
+    const order = await decideOrder('approve', {
+      send: () => Promise.reject(new Error('provider is unavailable')),
+    });
+
+    expect(order.status).toBe('approved');
+  });
 });

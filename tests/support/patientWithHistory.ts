@@ -83,10 +83,13 @@ async function createPersonalOrder(
 
 async function addPharmacyContact({ uid: userId }: TestUser, marker: string) {
   const pharmacist = await createTestStaff('pharmacist');
-  await createTestMessage(userId, { body: `Question ${marker}` });
+  const lastMessageId = await createTestMessage(userId, {
+    body: `Question ${marker}`,
+  });
   await server.call(sendStaffMessageCallable, pharmacist, {
     userId,
     messageId: randomUUID(),
+    lastMessageId,
     body: `Answer ${marker}`,
   });
   await refreshThread(firestore, userId);

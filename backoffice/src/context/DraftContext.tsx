@@ -1,11 +1,14 @@
 import { createSafeContext } from '@mantine/core';
-import { useWindowEvent } from '@mantine/hooks';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useSetState, useWindowEvent } from '@mantine/hooks';
+import type { ReactElement, ReactNode } from 'react';
 import { useStaffMember } from './SessionContext';
 
-const [DraftContext, useDraftMap] = createSafeContext<Map<string, string>>(
-  'useDraft requires DraftProvider',
-);
+type Drafts = Record<string, string>;
+
+const [DraftContext, useDraftContext] = createSafeContext<{
+  drafts: Drafts;
+  mergeDrafts: (drafts: Drafts) => void;
+}>('useDraft requires DraftProvider');
 
 /** Drafts hold health details, so they stay in memory and never reach browser storage. */
 export function DraftProvider({
@@ -13,34 +16,22 @@ export function DraftProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [drafts] = useState(() => new Map<string, string>());
+  const [drafts, mergeDrafts] = useSetState<Drafts>({});
 
   useWindowEvent('beforeunload', event => {
-    if (drafts.size > 0) {
+    if (Object.values(drafts).some(text => text !== '')) {
       event.preventDefault();
     }
   });
 
-  return <DraftContext value={drafts}>{children}</DraftContext>;
+  return (
+    <DraftContext value={{ drafts, mergeDrafts }}>{children}</DraftContext>
+  );
 }
 
-/**
- * Text state that survives navigation and an idle sign-out, for its author only.
- * The caller must remount when name changes.
- */
+/** Text state that survives navigation and an idle sign-out, for its author only. */
 export function useDraft(name: string): [string, (text: string) => void] {
-  const drafts = useDraftMap();
+  const { drafts, mergeDrafts } = useDraftContext();
   const key = `${useStaffMember().userId}/${name}`;
-  const [text, setText] = useState(drafts.get(key) ?? '');
-
-  function updateText(newText: string): void {
-    setText(newText);
-    if (newText === '') {
-      drafts.delete(key);
-    } else {
-      drafts.set(key, newText);
-    }
-  }
-
-  return [text, updateText];
+  return [drafts[key] ?? '', text => mergeDrafts({ [key]: text })];
 }

@@ -20,6 +20,8 @@ const MESSAGES_BY_REASON: Partial<Record<CallableErrorReason, string>> = {
     'Another pharmacist decided this order first. Your decision was not saved.',
   invalid_transition:
     'This order has already moved to another stage. Your change was not saved.',
+  thread_changed:
+    "Your reply wasn't sent, because the patient has just written. Read their message, then send again.",
   date_reason_required: 'Give a reason for changing the next order date.',
   sku_taken: 'Another product already has this SKU.',
   image_type_unsupported: IMAGE_TYPE_MESSAGE,

@@ -47,3 +47,8 @@ export function getPatientName(order: Order): string {
 export function formatOrderLabel(order: Order): string {
   return `${order.reference} · ${ORDER_KIND_LABELS[order.kind]}`;
 }
+
+/** "SR-20431 for Alex Morgan" */
+export function formatOrderTitle(order: Order): string {
+  return `${order.reference} for ${getPatientName(order)}`;
+}

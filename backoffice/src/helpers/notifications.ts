@@ -11,8 +11,9 @@ export function showSuccessNotification(message: string): void {
   });
 }
 
-export function showErrorNotification(message: string): void {
+export function showErrorNotification(message: string, title?: string): void {
   notifications.show({
+    title,
     message,
     color: 'red',
     autoClose: false,

@@ -17,8 +17,10 @@ interface Callable<Request, Response> {
   errorMessage: string | null;
 }
 
+/** recordTitle identifies the record in a failure that arrives after another record has opened. */
 export function useCallable<Request, Response>(
   definition: CallableDefinition<Request, Response>,
+  recordTitle: string,
 ): Callable<Request, Response> {
   const { functions } = useServices();
   const queryClient = useQueryClient();
@@ -47,7 +49,10 @@ export function useCallable<Request, Response>(
     mutation.mutateAsync(request).then(onSuccess, (error: unknown) => {
       // A live update or navigation can unmount the form that would show the error.
       if (!isMountedRef.current) {
-        showErrorNotification(describeCallableError(toCallableError(error)));
+        showErrorNotification(
+          describeCallableError(toCallableError(error)),
+          recordTitle,
+        );
       }
     });
   }

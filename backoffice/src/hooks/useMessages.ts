@@ -12,9 +12,11 @@ import {
 import { mapSubscription } from '../services/subscription';
 import { useSubscription, type LiveResult } from './useSubscription';
 
-interface Messages {
+export interface Messages {
   /** Oldest first. */
   result: LiveResult<DeliveredMessage[]>;
+  /** The newest message on screen; null when there is none. */
+  lastMessageId: string | null;
   /** Null once the thread's first message is loaded. */
   loadEarlierMessages: (() => void) | null;
   isLoadingEarlier: boolean;
@@ -63,6 +65,7 @@ export function useMessages(userId: string): Messages {
       listener.status === 'success'
         ? { status: 'success', data: messages }
         : listener,
+    lastMessageId: messages.at(-1)?.id ?? null,
     loadEarlierMessages: hasEarlier
       ? () => earlierPage.mutate(oldestMessage)
       : null,

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useLocation, useMatch, useNavigate } from 'react-router';
 import { useShortcuts } from './useShortcuts';
 
@@ -17,6 +18,19 @@ export function useQueueNavigation(
   const selectedId = useMatch(`${basePath}/:id`)?.params.id ?? null;
   const selectedIndex = itemIds.findIndex(id => id === selectedId);
   const state: unknown = location.state;
+  const lastListedItemRef = useRef<{ id: string | null; index: number }>(null);
+
+  useEffect(() => {
+    if (selectedIndex !== -1) {
+      lastListedItemRef.current = { id: selectedId, index: selectedIndex };
+    }
+  }, [selectedId, selectedIndex]);
+
+  /** A handled item leaves the list while it is open, and its successor takes its index. */
+  function getLastListedIndex(): number {
+    const lastListedItem = lastListedItemRef.current;
+    return lastListedItem?.id === selectedId ? lastListedItem.index : 0;
+  }
 
   function getItemUrl(id: string): string {
     return `${basePath}/${id}${location.search}`;
@@ -43,8 +57,11 @@ export function useQueueNavigation(
   }
 
   useShortcuts({
-    j: () => openItemAtIndex(selectedIndex + 1),
-    k: () => openItemAtIndex(selectedIndex - 1),
+    j: () =>
+      openItemAtIndex(
+        selectedIndex === -1 ? getLastListedIndex() : selectedIndex + 1,
+      ),
+    k: () => openItemAtIndex(getLastListedIndex() - 1),
   });
 
   return {

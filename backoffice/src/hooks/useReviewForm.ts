@@ -8,6 +8,7 @@ import {
 import { useContext, useState } from 'react';
 import { useDraft } from '../context/DraftContext';
 import { QueueContext } from '../context/QueueContext';
+import { formatOrderTitle } from '../helpers/formats';
 import {
   showErrorNotification,
   showSuccessNotification,
@@ -34,14 +35,16 @@ export interface ReviewForm {
   rejectOrder: () => void;
 }
 
-function reportDecision({ reference, status, paymentStatus }: Order): void {
+function reportDecision(order: Order): void {
+  const { status, paymentStatus } = order;
+  const title = formatOrderTitle(order);
   if (paymentStatus === 'refund_failed') {
     showErrorNotification(
-      `${reference} rejected, but its refund failed. It is listed in All orders.`,
+      `${title} rejected, but its refund failed. It is listed in All orders.`,
     );
   } else {
     showSuccessNotification(
-      `${reference} ${status === 'rejected' ? 'rejected' : 'approved'}`,
+      `${title} ${status === 'rejected' ? 'rejected' : 'approved'}`,
     );
   }
 }
@@ -65,8 +68,10 @@ export function useReviewForm(
   onNoteSaved: () => void,
 ): ReviewForm {
   const queue = useContext(QueueContext);
-  const { sendRequest, isPending, errorMessage } =
-    useCallable(reviewOrderCallable);
+  const { sendRequest, isPending, errorMessage } = useCallable(
+    reviewOrderCallable,
+    formatOrderTitle(order),
+  );
   const defaultDate = useDefaultNextOrderDate(order);
   const [chosenDate, setChosenDate] = useDraft(`nextOrderDate/${order.id}`);
   const [dateReason, setDateReason] = useDraft(`dateReason/${order.id}`);

@@ -8,14 +8,11 @@ import {
   Text,
 } from '@mantine/core';
 import { mdiPackageVariantClosed } from '@mdi/js';
-import {
-  ORDER_STATUS_LABELS,
-  ORDER_STATUSES,
-  PAYMENT_STATUS_LABELS,
-} from '@sorrel/domain';
+import { ORDER_STATUSES, PAYMENT_STATUS_LABELS } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { PageBody, PageFrame } from '../components/layout/PageFrame';
 import { PagedContent } from '../components/list/PagedContent';
+import { STAFF_STATUS_LABELS } from '../components/orders/OrderStatusBadge';
 import { OrderTable } from '../components/orders/OrderTable';
 import { SearchField } from '../components/SearchField';
 import { StateMessage } from '../components/StateMessage';
@@ -29,7 +26,7 @@ const FILTER_OPTIONS: { value: OrderFilter; label: string }[] = [
   { value: 'all', label: 'Any status' },
   ...ORDER_STATUSES.map(status => ({
     value: status,
-    label: ORDER_STATUS_LABELS[status],
+    label: STAFF_STATUS_LABELS[status],
   })),
   { value: 'refund_failed', label: PAYMENT_STATUS_LABELS.refund_failed },
 ];

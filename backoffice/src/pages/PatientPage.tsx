@@ -1,4 +1,3 @@
-import { Flex } from '@mantine/core';
 import { formatDateWithYear, getUkDate } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useParams } from 'react-router';
@@ -9,8 +8,8 @@ import {
   PageFrame,
 } from '../components/layout/PageFrame';
 import { RecordContent } from '../components/layout/RecordContent';
-import { MessageLog } from '../components/messages/MessageLog';
 import { MessagePatientButton } from '../components/messages/MessagePatientButton';
+import { MessagesCard } from '../components/messages/MessagesCard';
 import { PatientOrdersCard } from '../components/orders/PatientOrdersCard';
 import { NextOrderCard } from '../components/patients/NextOrderCard';
 import { PatientDetails } from '../components/patients/PatientDetails';
@@ -35,11 +34,7 @@ export function PatientPage(): ReactElement {
               main={
                 <>
                   <PatientOrdersCard userId={account.userId} />
-                  <SectionCard title="Messages">
-                    <Flex mah={420}>
-                      <MessageLog userId={account.userId} />
-                    </Flex>
-                  </SectionCard>
+                  <MessagesCard userId={account.userId} />
                 </>
               }
               side={
@@ -47,7 +42,7 @@ export function PatientPage(): ReactElement {
                   <SectionCard title="Details">
                     <PatientDetails account={account} />
                   </SectionCard>
-                  <NextOrderCard userId={account.userId} />
+                  <NextOrderCard account={account} />
                 </>
               }
             />

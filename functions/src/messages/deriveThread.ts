@@ -20,7 +20,7 @@ export async function deriveThread(
 ): Promise<Thread | null> {
   const messages = getMessages(firestore, userId);
   const [lastMessage, firstUnanswered, unreadCount] = await Promise.all([
-    findFirstMessage(transaction, messages.orderBy('syncedAt', 'desc')),
+    findLastMessage(transaction, messages),
     findFirstUnanswered(transaction, messages, closedMessageId),
     transaction.get(queryUnreadPatientMessages(firestore, userId).count()),
   ]);
@@ -46,9 +46,9 @@ async function findFirstUnanswered(
   messages: CollectionReference<MessageDocument>,
   closedMessageId: string | null,
 ): Promise<MessageDocument | null> {
-  const lastReply = await findFirstMessage(
+  const lastReply = await findLastMessage(
     transaction,
-    messages.where('sender', '==', 'pharmacy').orderBy('syncedAt', 'desc'),
+    messages.where('sender', '==', 'pharmacy'),
   );
   let answeredUntil = lastReply?.syncedAt ?? Timestamp.fromMillis(0);
   if (closedMessageId !== null) {
@@ -62,6 +62,13 @@ async function findFirstUnanswered(
     transaction,
     messages.orderBy('syncedAt').startAfter(answeredUntil),
   );
+}
+
+export function findLastMessage(
+  transaction: Transaction,
+  query: Query<MessageDocument>,
+): Promise<MessageDocument | null> {
+  return findFirstMessage(transaction, query.orderBy('syncedAt', 'desc'));
 }
 
 async function findFirstMessage(

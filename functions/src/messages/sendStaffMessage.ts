@@ -10,11 +10,13 @@ import { defineStaffEndpoint } from '../core/endpoint';
 import type { StaffContext } from '../core/endpoint';
 import { notifyPatient } from '../push/notifyPatient';
 import { getMessages, queryUnreadPatientMessages } from './collections';
+import { findLastMessage } from './deriveThread';
 import { getActivePatient } from './getActivePatient';
 
 interface StaffMessageRequest {
   userId: string;
   messageId: string;
+  lastMessageId: string | null;
   body: string;
 }
 
@@ -36,11 +38,12 @@ export const sendStaffMessage = defineStaffEndpoint(
 async function createStaffMessage(
   context: StaffContext,
   transaction: Transaction,
-  { userId, messageId, body }: StaffMessageRequest,
+  { userId, messageId, lastMessageId, body }: StaffMessageRequest,
 ): Promise<boolean> {
   const { firestore, clock, staffMember } = context;
   const patient = await getActivePatient(firestore, transaction, userId);
-  const reference = getMessages(firestore, userId).doc(messageId);
+  const messages = getMessages(firestore, userId);
+  const reference = messages.doc(messageId);
   const existingMessage = (await transaction.get(reference)).data();
   if (existingMessage?.sender === 'pharmacy' && existingMessage.body === body) {
     return false;
@@ -50,6 +53,14 @@ async function createStaffMessage(
       'invalid_input',
       `messageId ${messageId} belongs to a different message`,
       'messageId',
+    );
+  }
+  // A reply removes the thread from the inbox, which would hide an unseen message.
+  const lastMessage = await findLastMessage(transaction, messages);
+  if (lastMessage?.sender === 'patient' && lastMessage.id !== lastMessageId) {
+    throw new CallableError(
+      'thread_changed',
+      `the thread ends with message ${lastMessage.id}, not lastMessageId ${lastMessageId}`,
     );
   }
 

@@ -38,6 +38,7 @@ export function OrderHistoryCard({
             bulletSize={12}
             lineWidth={2}
             mt="xs"
+            mb="sm"
           >
             {events.map(event => (
               <Timeline.Item key={event.id}>

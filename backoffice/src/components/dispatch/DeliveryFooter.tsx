@@ -2,6 +2,7 @@ import { Button, Group, Modal, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { markOrderDeliveredCallable, type Order } from '@sorrel/domain';
 import type { ReactElement } from 'react';
+import { formatOrderTitle, getPatientName } from '../../helpers/formats';
 import { showSuccessNotification } from '../../helpers/notifications';
 import { useCallable } from '../../hooks/useCallable';
 import { DialogButtons } from '../DialogButtons';
@@ -11,6 +12,7 @@ import { PageFooter } from '../layout/PageFrame';
 export function DeliveryFooter({ order }: { order: Order }): ReactElement {
   const { sendRequest, isPending, errorMessage } = useCallable(
     markOrderDeliveredCallable,
+    formatOrderTitle(order),
   );
   const [isDialogOpen, dialog] = useDisclosure();
 
@@ -37,7 +39,8 @@ export function DeliveryFooter({ order }: { order: Order }): ReactElement {
       >
         <Stack>
           <Text>
-            The patient will see it as delivered. This can't be undone.
+            {getPatientName(order)} will see it as delivered. This can't be
+            undone.
           </Text>
           <ErrorAlert message={errorMessage} />
           <DialogButtons

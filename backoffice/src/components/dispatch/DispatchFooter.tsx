@@ -1,6 +1,7 @@
 import { dispatchOrderCallable, type Order } from '@sorrel/domain';
 import { useContext, type ReactElement } from 'react';
 import { QueueContext } from '../../context/QueueContext';
+import { formatOrderTitle } from '../../helpers/formats';
 import { showSuccessNotification } from '../../helpers/notifications';
 import { PageFooter } from '../layout/PageFrame';
 import { TrackingForm } from './TrackingForm';
@@ -9,7 +10,7 @@ export function DispatchFooter({ order }: { order: Order }): ReactElement {
   const queue = useContext(QueueContext);
 
   function handleDispatched(): void {
-    showSuccessNotification(`${order.reference} dispatched`);
+    showSuccessNotification(`${formatOrderTitle(order)} dispatched`);
     queue?.openNextItem();
   }
 

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import {
   Alert,
+  Box,
   Button,
   Group,
   NativeSelect,
@@ -19,6 +20,7 @@ import {
 } from '@sorrel/domain';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { formatOrderTitle } from '../../helpers/formats';
 import { useCallable } from '../../hooks/useCallable';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { ErrorAlert } from '../ErrorAlert';
@@ -43,7 +45,10 @@ export function TrackingForm({
   submitLabel,
   onSaved,
 }: TrackingFormProps): ReactElement {
-  const { sendRequest, isPending, errorMessage } = useCallable(callable);
+  const { sendRequest, isPending, errorMessage } = useCallable(
+    callable,
+    formatOrderTitle(order),
+  );
   const [unconfirmedTracking, setUnconfirmedTracking] =
     useState<Tracking | null>(null);
   const { register, handleSubmit, setFocus, formState } = useForm({
@@ -93,7 +98,7 @@ export function TrackingForm({
             </Group>
           </Alert>
         )}
-        <Group gap="sm" align="flex-end" justify="flex-end">
+        <Group gap="sm" align="flex-start">
           <NativeSelect
             {...register('carrier')}
             label="Carrier"
@@ -107,15 +112,19 @@ export function TrackingForm({
             label="Tracking number"
             placeholder="Type or scan"
             size="md"
-            flex="1 1 150px"
+            flex="1 1 340px"
             autoComplete="off"
             spellCheck={false}
-            inputWrapperOrder={['label', 'error', 'input']}
             error={formState.errors.trackingNumber?.message}
+            inputContainer={input => (
+              <Group gap="sm" align="flex-start" wrap="nowrap">
+                <Box flex={1}>{input}</Box>
+                <Button type="submit" size="md" loading={isPending}>
+                  {submitLabel}
+                </Button>
+              </Group>
+            )}
           />
-          <Button type="submit" size="md" loading={isPending}>
-            {submitLabel}
-          </Button>
         </Group>
       </Stack>
     </form>

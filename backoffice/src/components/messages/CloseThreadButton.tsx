@@ -12,19 +12,21 @@ export function CloseThreadButton({
 }: {
   thread: Thread;
 }): ReactElement {
-  const { sendRequest, isPending, errorMessage } =
-    useCallable(closeThreadCallable);
+  const { userId, lastMessageId, patientName } = thread;
+  const { sendRequest, isPending, errorMessage } = useCallable(
+    closeThreadCallable,
+    patientName,
+  );
 
   useEffect(() => {
     if (errorMessage !== null) {
-      showErrorNotification(errorMessage);
+      showErrorNotification(errorMessage, patientName);
     }
-  }, [errorMessage]);
+  }, [errorMessage, patientName]);
 
   function closeThread(): void {
-    const { userId, lastMessageId } = thread;
     sendRequest({ userId, lastMessageId }, () =>
-      showSuccessNotification('Marked as needing no reply'),
+      showSuccessNotification(`No reply needed for ${patientName}`),
     );
   }
 

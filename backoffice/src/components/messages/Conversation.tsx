@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useMarkThreadRead } from '../../hooks/useMarkThreadRead';
+import { useMessages } from '../../hooks/useMessages';
 import { observeThread } from '../../services/message.service';
 import { Icon } from '../Icon';
 import { InitialsAvatar } from '../InitialsAvatar';
@@ -22,6 +23,7 @@ import { ReplyComposer } from './ReplyComposer';
 
 export function Conversation({ account }: { account: Account }): ReactElement {
   const { userId, name } = account;
+  const messages = useMessages(userId);
   const threadResult = useLiveRecord(observeThread, userId);
   const thread = threadResult.status === 'success' ? threadResult.data : null;
   const awaitingReplySince = thread?.awaitingReplySince ?? null;
@@ -49,14 +51,15 @@ export function Conversation({ account }: { account: Account }): ReactElement {
       }
     >
       <div className={classes.layout}>
-        <MessageLog userId={userId} />
+        <MessageLog {...messages} />
         <div className={classes.side}>
           <PatientOrdersCard userId={userId} />
-          <NextOrderCard userId={userId} />
+          <NextOrderCard account={account} />
         </div>
       </div>
       <ReplyComposer
-        userId={userId}
+        account={account}
+        lastMessageId={messages.lastMessageId}
         secondaryAction={
           thread &&
           awaitingReplySince !== null && <CloseThreadButton thread={thread} />

@@ -7,7 +7,7 @@ import {
   getUkDate,
 } from '@sorrel/domain';
 import { Fragment, type ReactElement } from 'react';
-import { useMessages } from '../../hooks/useMessages';
+import type { Messages } from '../../hooks/useMessages';
 import { useUkToday } from '../../hooks/useUkToday';
 import type { DeliveredMessage } from '../../services/message.service';
 import { LiveContent } from '../LiveContent';
@@ -61,8 +61,11 @@ function MessageBubbles({
   ));
 }
 
-export function MessageLog({ userId }: { userId: string }): ReactElement {
-  const { result, loadEarlierMessages, isLoadingEarlier } = useMessages(userId);
+export function MessageLog({
+  result,
+  loadEarlierMessages,
+  isLoadingEarlier,
+}: Messages): ReactElement {
   return (
     <div
       role="log"

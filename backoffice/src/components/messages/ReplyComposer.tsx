@@ -5,6 +5,7 @@ import {
   formatNumber,
   MESSAGE_MAX_LENGTH,
   sendStaffMessageCallable,
+  type Account,
 } from '@sorrel/domain';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useDraft } from '../../context/DraftContext';
@@ -16,16 +17,19 @@ import { Icon } from '../Icon';
 import { PageFooter } from '../layout/PageFrame';
 
 interface ReplyComposerProps {
-  userId: string;
+  account: Account;
+  lastMessageId: string | null;
   secondaryAction: ReactNode;
 }
 
 export function ReplyComposer({
-  userId,
+  account: { userId, name },
+  lastMessageId,
   secondaryAction,
 }: ReplyComposerProps): ReactElement {
   const { sendRequest, isPending, errorMessage } = useCallable(
     sendStaffMessageCallable,
+    `Your reply to ${name}`,
   );
   const [body, setBody] = useDraft(`reply/${userId}`);
   const [messageId, setMessageId] = useDraft(`replyId/${userId}`);
@@ -47,7 +51,9 @@ export function ReplyComposer({
   function sendReply(): void {
     setIsSubmitted(true);
     if (bodyError === undefined && !isPending) {
-      sendRequest({ userId, messageId, body }, () => changeBody(''));
+      sendRequest({ userId, messageId, lastMessageId, body }, () =>
+        changeBody(''),
+      );
     }
   }
 
@@ -57,7 +63,7 @@ export function ReplyComposer({
       <Textarea
         ref={inputRef}
         aria-label="Reply"
-        placeholder="Write to the patient"
+        placeholder={`Write to ${name}`}
         size="md"
         autosize
         minRows={2}

@@ -1,6 +1,7 @@
 import { Alert, Button, Group, Text } from '@mantine/core';
 import { formatPrice, retryRefundCallable, type Order } from '@sorrel/domain';
 import type { ReactElement } from 'react';
+import { formatOrderTitle } from '../../helpers/formats';
 import {
   showErrorNotification,
   showSuccessNotification,
@@ -18,8 +19,10 @@ function reportRefundOutcome({ reference, paymentStatus }: Order): void {
 }
 
 export function FailedRefundAlert({ order }: { order: Order }): ReactElement {
-  const { sendRequest, isPending, errorMessage } =
-    useCallable(retryRefundCallable);
+  const { sendRequest, isPending, errorMessage } = useCallable(
+    retryRefundCallable,
+    formatOrderTitle(order),
+  );
   return (
     <Alert
       color="yellow"

@@ -1,4 +1,4 @@
-import { Badge, Table, Text } from '@mantine/core';
+import { Badge, Table, Text, type MantineColor } from '@mantine/core';
 import {
   calculateTotalPence,
   formatPrice,
@@ -8,9 +8,13 @@ import {
 import type { ReactElement } from 'react';
 import { SectionCard } from '../SectionCard';
 
+const PAYMENT_STATUS_COLORS: Partial<
+  Record<Order['paymentStatus'], MantineColor>
+> = { paid: 'green', refund_failed: 'red' };
+
 export function OrderItemsCard({ order }: { order: Order }): ReactElement {
   const paymentBadge = (
-    <Badge color={order.paymentStatus === 'paid' ? 'green' : 'gray'}>
+    <Badge color={PAYMENT_STATUS_COLORS[order.paymentStatus] ?? 'gray'}>
       {PAYMENT_STATUS_LABELS[order.paymentStatus]}
     </Badge>
   );

@@ -1,15 +1,10 @@
 import { Alert } from '@mantine/core';
-import {
-  isReviewOverdue,
-  ORDER_STATUS_LABELS,
-  type Order,
-  type OrderStatus,
-} from '@sorrel/domain';
+import { isReviewOverdue, type Order, type OrderStatus } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { formatTimestamp, formatWaitTime } from '../../helpers/formats';
 import { useNowMs } from '../../hooks/useNowMs';
 import { MultilineText } from '../MultilineText';
-import { ORDER_STATUS_COLORS } from './OrderStatusBadge';
+import { ORDER_STATUS_COLORS, STAFF_STATUS_LABELS } from './OrderStatusBadge';
 
 function describeStage(order: Order): string {
   const timesByStatus: Partial<Record<OrderStatus, number | null>> = {
@@ -24,7 +19,7 @@ function describeStage(order: Order): string {
   const reviewer =
     isDecision && order.reviewerName ? ` by ${order.reviewerName}` : '';
   const time = timestampMs ? ` on ${formatTimestamp(timestampMs)}` : '';
-  return ORDER_STATUS_LABELS[order.status] + reviewer + time;
+  return STAFF_STATUS_LABELS[order.status] + reviewer + time;
 }
 
 export function OrderStageNotice({

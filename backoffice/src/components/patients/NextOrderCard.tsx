@@ -1,6 +1,6 @@
 import { Button, Modal, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { formatLongDate } from '@sorrel/domain';
+import { formatLongDate, type Account } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useStaffMember } from '../../context/SessionContext';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
@@ -17,8 +17,8 @@ function describeOpenDate(opensOn: string | null, today: string): string {
   return `${opensOn > today ? 'Opens on' : 'Open since'} ${formatLongDate(opensOn, today)}`;
 }
 
-export function NextOrderCard({ userId }: { userId: string }): ReactElement {
-  const result = useLiveRecord(observeEligibility, userId);
+export function NextOrderCard({ account }: { account: Account }): ReactElement {
+  const result = useLiveRecord(observeEligibility, account.userId);
   const isPharmacist = useStaffMember().role === 'pharmacist';
   const today = useUkToday();
   const [isDialogOpen, dialog] = useDisclosure();
@@ -50,10 +50,10 @@ export function NextOrderCard({ userId }: { userId: string }): ReactElement {
               <Modal
                 opened={isDialogOpen}
                 onClose={dialog.close}
-                title="Next order date"
+                title={`Next order date for ${account.name}`}
               >
                 <NextOrderDateForm
-                  userId={userId}
+                  account={account}
                   currentDate={opensOn}
                   onClose={dialog.close}
                 />

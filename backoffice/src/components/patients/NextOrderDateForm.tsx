@@ -3,6 +3,7 @@ import { Stack, Textarea } from '@mantine/core';
 import {
   nextOrderDateInputSchema,
   setNextOrderDateCallable,
+  type Account,
 } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -14,19 +15,20 @@ import { ErrorAlert } from '../ErrorAlert';
 import { FutureDateInput } from '../FutureDateInput';
 
 interface NextOrderDateFormProps {
-  userId: string;
+  account: Account;
   currentDate: string | null;
   onClose: () => void;
 }
 
 export function NextOrderDateForm({
-  userId,
+  account: { userId, name },
   currentDate,
   onClose,
 }: NextOrderDateFormProps): ReactElement {
   const today = useUkToday();
   const { sendRequest, isPending, errorMessage } = useCallable(
     setNextOrderDateCallable,
+    `Next order date for ${name}`,
   );
   const { control, register, handleSubmit, formState } = useForm({
     resolver: yupResolver(nextOrderDateInputSchema),
@@ -39,7 +41,7 @@ export function NextOrderDateForm({
 
   function handleSaved(): void {
     onClose();
-    showSuccessNotification('Next order date saved');
+    showSuccessNotification(`Next order date saved for ${name}`);
   }
 
   return (

@@ -36,8 +36,10 @@ export function ProductEditor({
 }): ReactElement {
   const title = product?.name ?? 'New product';
   const formId = useId();
-  const { sendRequest, isPending, errorMessage } =
-    useCallable(saveProductCallable);
+  const { sendRequest, isPending, errorMessage } = useCallable(
+    saveProductCallable,
+    title,
+  );
   const [imageDataUrl, setImageDataUrl] = useState<string | null>(null);
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm<ProductFormValues>({

@@ -1,7 +1,8 @@
-import { Box, Card, Table, Title } from '@mantine/core';
+import { Box, Card, Table, Text, Title } from '@mantine/core';
 import {
   CHECK_IN_QUESTION_KEYS,
   CHECK_IN_QUESTIONS,
+  formatCount,
   formatWeight,
   type CheckIn,
   type CheckInAnswer,
@@ -9,7 +10,6 @@ import {
 } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import type { LiveResult } from '../../hooks/useSubscription';
-import { LiveContent, SkeletonRows } from '../LiveContent';
 import { MultilineText } from '../MultilineText';
 
 interface CheckInRow {
@@ -75,6 +75,9 @@ function CheckInTable({
   checkIn,
   previousCheckIn,
 }: CheckInTableProps): ReactElement {
+  const rows = listRows(checkIn);
+  // A short window hides the last rows, so the heading counts the highlighted ones.
+  const highlightedCount = rows.filter(row => row.isHighlighted).length;
   const previousRows = previousCheckIn && listRows(previousCheckIn);
   return (
     <Table layout="fixed" horizontalSpacing={0} fz="md">
@@ -85,6 +88,11 @@ function CheckInTable({
           </Table.Th>
           <Table.Th fz="xs" fw={600} c="dimmed">
             This order
+            {highlightedCount > 0 && (
+              <Text inherit c="var(--mantine-color-yellow-light-color)">
+                {formatCount(highlightedCount, 'answer')} to read
+              </Text>
+            )}
           </Table.Th>
           {previousRows && (
             <Table.Th fz="xs" fw={600} c="dimmed" w="24%">
@@ -94,7 +102,7 @@ function CheckInTable({
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>
-        {listRows(checkIn).map((row, index) => (
+        {rows.map((row, index) => (
           <Table.Tr key={row.label}>
             <Table.Th scope="row" fw={400} c="dimmed" pr="sm" lh={1.3}>
               {row.label}
@@ -123,28 +131,19 @@ interface CheckInCardProps {
   history: LiveResult<Order[]>;
 }
 
+/** Shows checkIn whatever the state of history, whose error CheckInWeightsCard reports. */
 export function CheckInCard({
   checkIn,
   history,
 }: CheckInCardProps): ReactElement {
+  const previousOrder =
+    history.status === 'success' ? history.data[0] : undefined;
   return (
     <Card component="section" aria-label="Check-in" py="xs">
-      <LiveContent
-        result={history}
-        subject="the check-ins"
-        skeleton={
-          <Box py="sm">
-            <SkeletonRows rowCount={8} rowHeight={38} />
-          </Box>
-        }
-      >
-        {earlierOrders => (
-          <CheckInTable
-            checkIn={checkIn}
-            previousCheckIn={earlierOrders[0]?.checkIn ?? null}
-          />
-        )}
-      </LiveContent>
+      <CheckInTable
+        checkIn={checkIn}
+        previousCheckIn={previousOrder?.checkIn ?? null}
+      />
     </Card>
   );
 }

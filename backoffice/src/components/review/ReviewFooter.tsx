@@ -1,8 +1,8 @@
 import { Button, Group, Text, TextInput } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { useDisclosure, useTimeout } from '@mantine/hooks';
 import { mdiCheck } from '@mdi/js';
 import type { Order } from '@sorrel/domain';
-import { useContext, useRef, type ReactElement } from 'react';
+import { useContext, useRef, useState, type ReactElement } from 'react';
 import { QueueContext } from '../../context/QueueContext';
 import { useStaffMember } from '../../context/SessionContext';
 import { useReviewForm } from '../../hooks/useReviewForm';
@@ -12,6 +12,9 @@ import { FutureDateInput } from '../FutureDateInput';
 import { Icon } from '../Icon';
 import { PageFooter } from '../layout/PageFrame';
 import { RejectDialog } from './RejectDialog';
+
+/** The next order's button appears under the pointer, where a repeated click would approve it unread. */
+const APPROVAL_DELAY_MS = 1000;
 
 const INLINE_LABEL_STYLES = {
   root: {
@@ -28,6 +31,20 @@ interface ReviewFooterProps {
   onNoteSaved: () => void;
 }
 
+/** Any key but Enter removes the focus again, so "a " in text typed outside a field cannot press button. */
+function focusForEnterKey(button: HTMLButtonElement | null): void {
+  button?.focus();
+  button?.addEventListener(
+    'keydown',
+    event => {
+      if (event.key !== 'Enter') {
+        button.blur();
+      }
+    },
+    { once: true },
+  );
+}
+
 export function ReviewFooter({
   order,
   note,
@@ -38,11 +55,17 @@ export function ReviewFooter({
   const form = useReviewForm(order, note, onNoteSaved);
   const [isRejectDialogOpen, rejectDialog] = useDisclosure();
   const approveButtonRef = useRef<HTMLButtonElement>(null);
+  const [isApprovalDelayed, setIsApprovalDelayed] = useState(true);
 
-  // "a" only moves focus, so that one stray key cannot approve an order.
+  useTimeout(() => setIsApprovalDelayed(false), APPROVAL_DELAY_MS, {
+    autoInvoke: true,
+  });
   useShortcuts(
     isPharmacist
-      ? { a: () => approveButtonRef.current?.focus(), r: rejectDialog.open }
+      ? {
+          a: () => focusForEnterKey(approveButtonRef.current),
+          r: rejectDialog.open,
+        }
       : {},
   );
 
@@ -85,7 +108,7 @@ export function ReviewFooter({
           <Button
             ref={approveButtonRef}
             size="md"
-            disabled={!isPharmacist}
+            disabled={!isPharmacist || (isInQueue && isApprovalDelayed)}
             loading={form.isPending && !isRejectDialogOpen}
             leftSection={<Icon path={mdiCheck} />}
             onClick={form.approveOrder}

@@ -6,13 +6,18 @@ import {
 } from '../callables';
 import { messageBodySchema } from './messageBody';
 
-/** Replies to a thread or starts one. A retry must reuse `messageId`. */
+/**
+ * Replies to a thread or starts one. A retry must reuse `messageId`.
+ * Refusals: thread_changed.
+ */
 export const sendStaffMessageCallable = defineCallable({
   name: 'sendStaffMessage',
   requestSchema: yup
     .object({
       userId: documentIdSchema,
       messageId: documentIdSchema,
+      /** The newest message on the sender's screen, or null for none. */
+      lastMessageId: documentIdSchema.nullable(),
       body: messageBodySchema,
     })
     .required(),
