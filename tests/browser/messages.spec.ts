@@ -1,13 +1,19 @@
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { listPushTokens } from '../../functions/src/push/pushTokens';
 import { createTestMessage } from '../support/testMessages';
-import { createTestPatient, createTestStaff } from '../support/testUsers';
+import { createTestOrder } from '../support/testOrders';
+import {
+  createTestPatient,
+  createTestStaff,
+  type TestUser,
+} from '../support/testUsers';
 import { openBackoffice } from './support/backoffice';
 import { expect, test } from './support/fixtures';
 import {
   createLongThread,
   openMessagesTab,
+  scrollUntilVisible,
   sendMessage,
 } from './support/messages';
 import { openPreview, setClock } from './support/preview';
@@ -26,6 +32,15 @@ async function replyInBackoffice(
   );
   await backoffice.getByRole('textbox', { name: 'Reply' }).fill(body);
   await backoffice.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+/** A desktop window shows pushes beside the phone frame. */
+async function openWithPushToken(page: Page, patient: TestUser) {
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await openPreview(page, patient);
+  await expect
+    .poll(() => listPushTokens(getEmulatorAdmin().firestore, patient.uid))
+    .toHaveLength(1);
 }
 
 test('acceptance 11: a message sent on Saturday shows the banner and reaches the back office', async ({
@@ -74,11 +89,7 @@ test('a tap on the push for a reply opens Messages', async ({
   context,
 }) => {
   const patient = await createTestPatient();
-  await page.setViewportSize(DESKTOP_VIEWPORT);
-  await openPreview(page, patient);
-  await expect
-    .poll(() => listPushTokens(getEmulatorAdmin().firestore, patient.uid))
-    .toHaveLength(1);
+  await openWithPushToken(page, patient);
   await replyInBackoffice(context, patient.uid, 'Yes, it can.');
 
   await page.getByRole('button', { name: 'You have a new message' }).click();
@@ -86,17 +97,36 @@ test('a tap on the push for a reply opens Messages', async ({
   await expect(page.getByText('Yes, it can.')).toBeVisible();
 });
 
+test('a tap on the push for an approval opens Orders', async ({
+  page,
+  context,
+}) => {
+  const patient = await createTestPatient();
+  const order = await createTestOrder(patient, 'in_review');
+  await openWithPushToken(page, patient);
+  const backoffice = await context.newPage();
+  await openBackoffice(
+    backoffice,
+    await createTestStaff('pharmacist'),
+    `/orders/${order.id}`,
+  );
+  await backoffice.getByRole('button', { name: 'Approve' }).click();
+
+  await page
+    .getByRole('button', { name: "There's an update on your order" })
+    .click();
+
+  await expect(page.getByText('Being packed')).toBeVisible();
+});
+
 test('scrolling up loads older messages', async ({ page }) => {
   const patient = await createTestPatient();
   await createLongThread(patient.uid, 34);
   await openPreview(page, patient);
   await openMessagesTab(page);
-  await page.getByText('Message 33').hover();
+  const firstMessage = page.getByText('Message 1', { exact: true });
 
-  await expect(async () => {
-    await page.mouse.wheel(0, -1500);
-    await expect(page.getByText('Message 1', { exact: true })).toBeInViewport({
-      timeout: 500,
-    });
-  }).toPass();
+  await scrollUntilVisible(page, firstMessage);
+
+  await expect(page.getByText('Show earlier messages')).toBeHidden();
 });

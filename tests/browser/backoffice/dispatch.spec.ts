@@ -1,14 +1,18 @@
 import { readServerOrder } from '../../support/testOrders';
-import { expect, test } from '../support/fixtures';
 import { getButton, getCard, getField, openNewOrder } from './support/actions';
+import { expect, test } from './support/staffFixtures';
 
-test('dispatches with a normalized tracking number', async ({ page }) => {
+test('dispatches with a normalized tracking number', async ({
+  assistantPage: page,
+}) => {
   const order = await openNewOrder(page, '/dispatch', 'approved');
 
   await getField(page, 'Tracking number').fill('rb 1234 5678 5gb');
   await page.keyboard.press('Enter');
 
-  await expect(page.getByText(`${order.reference} dispatched`)).toBeVisible();
+  await expect(
+    page.getByText(`${order.reference} for Alex Morgan dispatched`),
+  ).toBeVisible();
   expect(await readServerOrder(order.id)).toMatchObject({
     status: 'dispatched',
     carrier: 'royal_mail',
@@ -17,7 +21,7 @@ test('dispatches with a normalized tracking number', async ({ page }) => {
 });
 
 test('dispatches with an unknown tracking format only after confirmation', async ({
-  page,
+  assistantPage: page,
 }) => {
   const order = await openNewOrder(page, '/orders', 'approved');
 
@@ -32,7 +36,9 @@ test('dispatches with an unknown tracking format only after confirmation', async
   await expect(getCard(page, 'Delivery')).toContainText('ABC12345');
 });
 
-test('corrects the carrier and tracking number', async ({ page }) => {
+test('corrects the carrier and tracking number', async ({
+  assistantPage: page,
+}) => {
   await openNewOrder(page, '/dispatch', 'dispatched');
 
   await getButton(page, 'Correct tracking').click();
@@ -43,7 +49,7 @@ test('corrects the carrier and tracking number', async ({ page }) => {
   await expect(getCard(page, 'History')).toContainText('DPD 15501234567890');
 });
 
-test('marks an order delivered', async ({ page }) => {
+test('marks an order delivered', async ({ assistantPage: page }) => {
   await openNewOrder(page, '/dispatch', 'dispatched');
 
   await getButton(page, 'Mark delivered').click();

@@ -5,13 +5,14 @@ import {
   listServerMessages,
 } from '../../support/testMessages';
 import { createTestPatient } from '../../support/testUsers';
-import { expect, test } from '../support/fixtures';
 import {
   getButton,
   getField,
-  openAsStaff,
+  interceptCall,
   openNewOrder,
+  openPath,
 } from './support/actions';
+import { expect, test } from './support/staffFixtures';
 
 /** Returns the patient's uid. */
 async function openUnansweredThread(
@@ -20,12 +21,14 @@ async function openUnansweredThread(
 ): Promise<string> {
   const { uid } = await createTestPatient();
   await createTestMessage(uid, { body, sentAt: Date.now() - MINUTE_MS });
-  await openAsStaff(page, 'assistant', `/messages/${uid}`);
+  await openPath(page, `/messages/${uid}`);
   await expect(getButton(page, 'No reply needed')).toBeVisible();
   return uid;
 }
 
-test('marks a thread read when it is opened', async ({ page }) => {
+test('marks a thread read when it is opened', async ({
+  assistantPage: page,
+}) => {
   const userId = await openUnansweredThread(page);
 
   await expect
@@ -33,13 +36,13 @@ test('marks a thread read when it is opened', async ({ page }) => {
     .toMatchObject([{ readAt: expect.any(Number) }]);
 });
 
-test('shows markup as typed', async ({ page }) => {
+test('shows markup as typed', async ({ assistantPage: page }) => {
   await openUnansweredThread(page, '<b>hi</b>');
 
   await expect(page.getByRole('log')).toContainText('<b>hi</b>');
 });
 
-test('answers a thread with Ctrl+Enter', async ({ page }) => {
+test('answers a thread with Ctrl+Enter', async ({ assistantPage: page }) => {
   await openUnansweredThread(page);
 
   await getField(page, 'Reply').fill('It left us today.');
@@ -49,7 +52,7 @@ test('answers a thread with Ctrl+Enter', async ({ page }) => {
   await expect(page.getByText('waiting since')).toBeHidden();
 });
 
-test('closes a thread that needs no reply', async ({ page }) => {
+test('closes a thread that needs no reply', async ({ assistantPage: page }) => {
   await openUnansweredThread(page, 'Thanks!');
 
   await getButton(page, 'No reply needed').click();
@@ -58,10 +61,10 @@ test('closes a thread that needs no reply', async ({ page }) => {
 });
 
 test('sends one message when a reply is retried after a lost response', async ({
-  page,
+  assistantPage: page,
 }) => {
   const { uid } = await createTestPatient();
-  await openAsStaff(page, 'assistant', `/messages/${uid}`);
+  await openPath(page, `/messages/${uid}`);
   await page.route(
     '**/sendStaffMessage',
     async route => {
@@ -80,9 +83,36 @@ test('sends one message when a reply is retried after a lost response', async ({
   expect(await listServerMessages(uid)).toMatchObject([{ body: 'On its way' }]);
 });
 
-test('refuses a reply of 2,001 characters', async ({ page }) => {
+test('clears a reply that is confirmed after its thread was reopened', async ({
+  assistantPage: page,
+}) => {
   const { uid } = await createTestPatient();
-  await openAsStaff(page, 'assistant', `/messages/${uid}`);
+  await openPath(page, `/messages/${uid}`);
+  await getField(page, 'Reply').fill('On its way');
+  const call = await interceptCall(page, 'sendStaffMessage', () =>
+    getButton(page, 'Send').click(),
+  );
+  await openPath(page, `/messages/${uid}`);
+
+  await call.continue();
+
+  await expect(getField(page, 'Reply')).toHaveValue('');
+});
+
+test("does not carry a draft into another patient's thread", async ({
+  assistantPage: page,
+}) => {
+  await openPath(page, `/messages/${(await createTestPatient()).uid}`);
+  await getField(page, 'Reply').fill('Half a reply');
+
+  await openPath(page, `/messages/${(await createTestPatient()).uid}`);
+
+  await expect(getField(page, 'Reply')).toHaveValue('');
+});
+
+test('refuses a reply of 2,001 characters', async ({ assistantPage: page }) => {
+  const { uid } = await createTestPatient();
+  await openPath(page, `/messages/${uid}`);
 
   await getField(page, 'Reply').fill('a'.repeat(2001));
 
@@ -90,7 +120,7 @@ test('refuses a reply of 2,001 characters', async ({ page }) => {
   await expect(page.getByText('Shorten your message')).toBeVisible();
 });
 
-test('starts a thread from an order', async ({ page }) => {
+test('starts a thread from an order', async ({ assistantPage: page }) => {
   await openNewOrder(page, '/review', 'in_review');
 
   await page.getByRole('link', { name: 'Message patient' }).click();

@@ -3,18 +3,12 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import type { Product } from '@sorrel/domain';
 import { saveTestProduct } from '../../support/testOrders';
-import { expect, test } from '../support/fixtures';
-import {
-  chooseImage,
-  getButton,
-  getField,
-  openAsStaff,
-  openPath,
-} from './support/actions';
+import { chooseImage, getButton, getField, openPath } from './support/actions';
+import { expect, test } from './support/staffFixtures';
 
 async function openNewProduct(page: Page): Promise<Product> {
   const product = await saveTestProduct();
-  await openAsStaff(page, 'assistant', `/products/${product.sku}`);
+  await openPath(page, `/products/${product.sku}`);
   return product;
 }
 
@@ -24,9 +18,9 @@ async function saveAndReopen(page: Page, sku: string): Promise<void> {
   await openPath(page, `/products/${sku}`);
 }
 
-test('adds a product with an image', async ({ page }) => {
+test('adds a product with an image', async ({ assistantPage: page }) => {
   const sku = `test-${randomUUID()}`;
-  await openAsStaff(page, 'assistant', '/products/new');
+  await openPath(page, '/products/new');
 
   await getField(page, 'Name').fill('Zinc Drops');
   await getField(page, 'SKU').fill(sku);
@@ -47,7 +41,9 @@ test('adds a product with an image', async ({ page }) => {
   );
 });
 
-test("keeps a colleague's change to another field", async ({ page }) => {
+test("keeps a colleague's change to another field", async ({
+  assistantPage: page,
+}) => {
   const product = await openNewProduct(page);
   await getField(page, 'Price').fill('8');
 
@@ -73,8 +69,10 @@ for (const { title, mimeType, byteCount, expectedMessage } of [
     expectedMessage: 'over 500 KB',
   },
 ]) {
-  test(`refuses ${title} when it is chosen`, async ({ page }) => {
-    await openAsStaff(page, 'assistant', '/products/new');
+  test(`refuses ${title} when it is chosen`, async ({
+    assistantPage: page,
+  }) => {
+    await openPath(page, '/products/new');
 
     await chooseImage(page, mimeType, Buffer.alloc(byteCount));
 
@@ -83,7 +81,7 @@ for (const { title, mimeType, byteCount, expectedMessage } of [
 }
 
 test('keeps the form when the server refuses a mislabeled image', async ({
-  page,
+  assistantPage: page,
 }) => {
   await openNewProduct(page);
   await getField(page, 'Name').fill('Zinc Plus');
@@ -98,7 +96,9 @@ test('keeps the form when the server refuses a mislabeled image', async ({
   await expect(getField(page, 'Name')).toHaveValue('Zinc Plus');
 });
 
-test('asks before navigation discards an edit', async ({ page }) => {
+test('asks before navigation discards an edit', async ({
+  assistantPage: page,
+}) => {
   await openNewProduct(page);
   await getField(page, 'Name').fill('Zinc Plus');
 

@@ -1,21 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { createTestOrder, readServerOpenDate } from '../../support/testOrders';
 import { createTestPatient } from '../../support/testUsers';
-import { expect, test } from '../support/fixtures';
 import {
   getButton,
   getCard,
   getField,
   openAsStaff,
   openNewOrder,
+  openPath,
   pickDateInNextMonth,
   searchList,
 } from './support/actions';
+import { expect, test } from './support/staffFixtures';
 
 test.describe('All orders', () => {
-  test('finds an order by a loosely typed reference', async ({ page }) => {
+  test('finds an order by a loosely typed reference', async ({
+    assistantPage: page,
+  }) => {
     const order = await createTestOrder(await createTestPatient(), 'delivered');
-    await openAsStaff(page, 'assistant', '/orders');
+    await openPath(page, '/orders');
 
     await searchList(page, order.reference.replace('SR-', ' sr '));
 
@@ -24,11 +27,13 @@ test.describe('All orders', () => {
     ]);
   });
 
-  test('restores the filter and search after Back', async ({ page }) => {
+  test('restores the filter and search after Back', async ({
+    assistantPage: page,
+  }) => {
     const patient = await createTestPatient();
     await createTestOrder(patient, 'delivered');
     const order = await createTestOrder(patient, 'cancelled');
-    await openAsStaff(page, 'assistant', '/orders');
+    await openPath(page, '/orders');
     await page.getByLabel('Status').selectOption('Cancelled');
     await searchList(page, patient.email);
 
@@ -40,7 +45,7 @@ test.describe('All orders', () => {
     ]);
   });
 
-  test('retries a failed refund', async ({ page }) => {
+  test('retries a failed refund', async ({ pharmacistPage: page }) => {
     await openNewOrder(page, '/orders', 'rejected', {
       paymentStatus: 'refund_failed',
       refundedAt: null,
@@ -51,8 +56,10 @@ test.describe('All orders', () => {
     await expect(getCard(page, 'Items')).toContainText('Refunded');
   });
 
-  test('shows a not-found state for a malformed order id', async ({ page }) => {
-    await openAsStaff(page, 'assistant', '/orders/a%2Fb');
+  test('shows a not-found state for a malformed order id', async ({
+    assistantPage: page,
+  }) => {
+    await openPath(page, '/orders/a%2Fb');
 
     await expect(page.getByRole('heading')).toHaveText(
       "We couldn't find this order",
@@ -62,11 +69,11 @@ test.describe('All orders', () => {
 
 test.describe('Patients', () => {
   test('finds a patient by a surname typed without punctuation', async ({
-    page,
+    assistantPage: page,
   }) => {
     const suffix = randomUUID().slice(0, 8);
     await createTestPatient({ name: `Zoë O’Néill${suffix}` });
-    await openAsStaff(page, 'assistant', '/patients');
+    await openPath(page, '/patients');
 
     await searchList(page, `ONEILL${suffix}`);
 
@@ -75,9 +82,11 @@ test.describe('Patients', () => {
     ]);
   });
 
-  test('lets a pharmacist change the next-order date', async ({ page }) => {
+  test('lets a pharmacist change the next-order date', async ({
+    pharmacistPage: page,
+  }) => {
     const patient = await createTestPatient();
-    await openAsStaff(page, 'pharmacist', `/patients/${patient.uid}`);
+    await openPath(page, `/patients/${patient.uid}`);
 
     await getButton(page, 'Set date').click();
     await pickDateInNextMonth(page);
@@ -89,13 +98,9 @@ test.describe('Patients', () => {
   });
 
   test('tells an assistant why the date cannot be changed', async ({
-    page,
+    assistantPage: page,
   }) => {
-    await openAsStaff(
-      page,
-      'assistant',
-      `/patients/${(await createTestPatient()).uid}`,
-    );
+    await openPath(page, `/patients/${(await createTestPatient()).uid}`);
 
     await expect(getButton(page, 'Set date')).toBeDisabled();
     await expect(

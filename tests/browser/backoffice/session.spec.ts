@@ -1,34 +1,44 @@
+import type { Page } from '@playwright/test';
 import { getEmulatorAdmin } from '../../../dev/emulatorAdmin';
 import { getStaff } from '../../../functions/src/core/collections';
 import { createTestPatient, createTestStaff } from '../../support/testUsers';
-import { openBackoffice } from '../support/backoffice';
-import { expect, test } from '../support/fixtures';
+import { submitSignInForm } from '../support/backoffice';
 import {
   getButton,
   getField,
-  openAsStaff,
+  openPath,
   waitUntilLoaded,
 } from './support/actions';
+import { expect, test } from './support/staffFixtures';
 
-test("refuses a patient's login", async ({ page }) => {
-  await openBackoffice(page, await createTestPatient());
+async function signInAsAssistant(page: Page): Promise<void> {
+  await submitSignInForm(page, await createTestStaff('assistant'));
+  await waitUntilLoaded(page);
+}
+
+test("refuses a patient's login", async ({ signedOutPage: page }) => {
+  await submitSignInForm(page, await createTestPatient());
 
   await expect(page.getByRole('alert')).toContainText('pharmacy staff only');
   await expect(page.getByRole('navigation')).toBeHidden();
 });
 
-test('keeps the email after a wrong password', async ({ page }) => {
+test('keeps the email after a wrong password', async ({
+  signedOutPage: page,
+}) => {
   const staff = await createTestStaff('assistant');
 
-  await openBackoffice(page, { email: staff.email, password: 'incorrect' });
+  await submitSignInForm(page, { email: staff.email, password: 'incorrect' });
 
   await expect(page.getByRole('alert')).toContainText("don't match");
   await expect(getField(page, 'Email')).toHaveValue(staff.email);
 });
 
-test('signs out as soon as the role is revoked', async ({ page }) => {
+test('signs out as soon as the role is revoked', async ({
+  signedOutPage: page,
+}) => {
   const staff = await createTestStaff('pharmacist');
-  await openBackoffice(page, staff);
+  await submitSignInForm(page, staff);
   await waitUntilLoaded(page);
 
   await getStaff(getEmulatorAdmin().firestore).doc(staff.uid).delete();
@@ -38,10 +48,10 @@ test('signs out as soon as the role is revoked', async ({ page }) => {
 });
 
 test.describe('idle timeout', () => {
-  test.beforeEach(({ page }) => page.clock.install());
-
-  test('warns after 14 minutes and signs out after 15', async ({ page }) => {
-    await openAsStaff(page, 'assistant', '/products/new');
+  test('warns after 14 minutes and signs out after 15', async ({
+    signedOutPage: page,
+  }) => {
+    await signInAsAssistant(page);
 
     await page.clock.fastForward('14:00');
     await expect(page.getByRole('dialog')).toContainText(
@@ -54,8 +64,10 @@ test.describe('idle timeout', () => {
     );
   });
 
-  test('restarts when the user chooses to stay', async ({ page }) => {
-    await openAsStaff(page, 'assistant', '/products/new');
+  test('restarts when the user chooses to stay', async ({
+    signedOutPage: page,
+  }) => {
+    await signInAsAssistant(page);
     await page.clock.fastForward('14:00');
 
     await getButton(page, 'Stay signed in').click();
@@ -64,8 +76,8 @@ test.describe('idle timeout', () => {
     await expect(getButton(page, 'Stay signed in')).toBeVisible();
   });
 
-  test('restarts on a key press', async ({ page }) => {
-    await openAsStaff(page, 'assistant', '/products/new');
+  test('restarts on a key press', async ({ signedOutPage: page }) => {
+    await signInAsAssistant(page);
     await page.clock.fastForward('10:00');
 
     await page.keyboard.press('Tab');
@@ -74,8 +86,8 @@ test.describe('idle timeout', () => {
     await expect(getButton(page, 'Stay signed in')).toBeVisible();
   });
 
-  test('is not restarted by a reload', async ({ page }) => {
-    await openAsStaff(page, 'assistant', '/products/new');
+  test('is not restarted by a reload', async ({ signedOutPage: page }) => {
+    await signInAsAssistant(page);
     await page.clock.fastForward('10:00');
 
     await page.reload();
@@ -97,14 +109,12 @@ test.describe('idle timeout', () => {
       expectedText: '',
     },
   ]) {
-    test(title, async ({ page }) => {
+    test(title, async ({ signedOutPage: page }) => {
       const author = await createTestStaff('assistant');
       const nextUser = isAuthor ? author : await createTestStaff('assistant');
-      await openBackoffice(
-        page,
-        author,
-        `/messages/${(await createTestPatient()).uid}`,
-      );
+      await submitSignInForm(page, author);
+      await waitUntilLoaded(page);
+      await openPath(page, `/messages/${(await createTestPatient()).uid}`);
       await getField(page, 'Reply').fill('Half a reply');
       await page.clock.fastForward('15:00');
 

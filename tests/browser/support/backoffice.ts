@@ -13,8 +13,15 @@ export async function openBackoffice(
   await page.setViewportSize(DESKTOP_VIEWPORT);
   await page.goto(getLoopbackUrl(readPorts().backoffice) + path);
   if (user !== undefined) {
-    await page.getByRole('textbox', { name: 'Email' }).fill(user.email);
-    await page.getByRole('textbox', { name: 'Password' }).fill(user.password);
-    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+    await submitSignInForm(page, user);
   }
+}
+
+export async function submitSignInForm(
+  page: Page,
+  user: Credentials,
+): Promise<void> {
+  await page.getByRole('textbox', { name: 'Email' }).fill(user.email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(user.password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }

@@ -1,4 +1,9 @@
-import { test as baseTest, expect, type Request } from '@playwright/test';
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type Request,
+} from '@playwright/test';
 import { LOOPBACK_HOST } from '../../../dev/ports';
 
 interface Fixtures {
@@ -6,15 +11,21 @@ interface Fixtures {
   recordedRequests: Request[];
 }
 
-/** Aborts requests that leave loopback, and fails a test whose page throws. */
+/** Aborts requests that leave loopback. Returns a live list of the pages' uncaught errors. */
+export async function guardContext(context: BrowserContext): Promise<Error[]> {
+  const uncaughtErrors: Error[] = [];
+  context.on('weberror', webError => uncaughtErrors.push(webError.error()));
+  await context.route(
+    url => url.protocol !== 'blob:' && url.hostname !== LOOPBACK_HOST,
+    route => route.abort(),
+  );
+  return uncaughtErrors;
+}
+
+/** Fails a test whose page throws. */
 export const test = baseTest.extend<Fixtures>({
   context: async ({ context }, provideFixture) => {
-    const uncaughtErrors: Error[] = [];
-    context.on('weberror', webError => uncaughtErrors.push(webError.error()));
-    await context.route(
-      url => url.protocol !== 'blob:' && url.hostname !== LOOPBACK_HOST,
-      route => route.abort(),
-    );
+    const uncaughtErrors = await guardContext(context);
     await provideFixture(context);
     expect(uncaughtErrors).toEqual([]);
   },

@@ -1,9 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 import type { Order, OrderStatus, StaffRole } from '@sorrel/domain';
 import { createTestOrder } from '../../../support/testOrders';
 import { createTestPatient, createTestStaff } from '../../../support/testUsers';
 import { openBackoffice } from '../../support/backoffice';
 import { expect } from '../../support/fixtures';
+
+const NOT_FOUND_TITLE = /^Page not found/;
 
 export async function openAsStaff(
   page: Page,
@@ -14,7 +16,7 @@ export async function openAsStaff(
   await waitUntilLoaded(page);
 }
 
-/** Creates a patient with one order and opens it at `${basePath}/${id}` as a pharmacist. */
+/** Creates a patient with one order and opens it at `${basePath}/${id}`. */
 export async function openNewOrder(
   page: Page,
   basePath: string,
@@ -26,13 +28,28 @@ export async function openNewOrder(
     status,
     overrides,
   );
-  await openAsStaff(page, 'pharmacist', `${basePath}/${order.id}`);
+  await openPath(page, `${basePath}/${order.id}`);
   return order;
 }
 
-/** Loads path in a tab that is already signed in. */
+/** Navigates without a page load: React Router reads the URL on each popstate event. */
+function pushHistoryEntry(page: Page, path: string): Promise<void> {
+  return page.evaluate(url => {
+    history.pushState(null, '', url);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}
+
+export async function unmountCurrentPage(page: Page): Promise<void> {
+  await pushHistoryEntry(page, '/unknown');
+  await expect(page).toHaveTitle(NOT_FOUND_TITLE);
+}
+
+/** Opens path, with new component state and listeners, in a tab that is already signed in. */
 export async function openPath(page: Page, path: string): Promise<void> {
-  await openBackoffice(page, undefined, path);
+  await unmountCurrentPage(page);
+  await pushHistoryEntry(page, path);
+  await expect(page).not.toHaveTitle(NOT_FOUND_TITLE);
   await waitUntilLoaded(page);
 }
 
@@ -75,6 +92,19 @@ export async function failNextCall(
   functionName: string,
 ): Promise<void> {
   await page.route(`**/${functionName}`, route => route.abort(), { times: 1 });
+}
+
+/** Holds the next call of functionName, and resolves to its route once sendCall has made it. */
+export async function interceptCall(
+  page: Page,
+  functionName: string,
+  sendCall: () => Promise<void>,
+): Promise<Route> {
+  const routes: Route[] = [];
+  await page.route(`**/${functionName}`, route => routes.push(route));
+  await sendCall();
+  await expect.poll(() => routes).toHaveLength(1);
+  return routes[0];
 }
 
 export async function chooseImage(

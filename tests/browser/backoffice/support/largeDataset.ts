@@ -1,4 +1,4 @@
-import { MINUTE_MS, ORDER_STATUSES } from '@sorrel/domain';
+import { MINUTE_MS, ORDER_STATUSES, type Order } from '@sorrel/domain';
 import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 import { writeMessages } from '../../../../dev/seed/messageDocuments';
 import {
@@ -10,13 +10,14 @@ import { buildSampleOrder } from '../../../../dev/seed/pharmacy/sampleOrder';
 import { getAuditEvents } from '../../../../functions/src/core/auditLog';
 import { getAccounts } from '../../../../functions/src/core/collections';
 import { getThreads } from '../../../../functions/src/messages/collections';
-import { getOrders } from '../../../../functions/src/orders/orderCollection';
 import { getProducts } from '../../../../functions/src/products/productCollection';
 
 const ORDER_COUNT = 10_000;
 const PATIENT_COUNT = 2000;
 /** The number of products, and of patient-0's orders, messages and audit events. */
 const LONG_LIST_LENGTH = 150;
+/** The pages show only this many of the newest and of the oldest orders. */
+const COMPLETE_ORDER_COUNT = 250;
 const BATCH_SIZE = 250;
 const NEWEST_TIMESTAMP_MS = Date.now();
 
@@ -30,6 +31,28 @@ function buildPatient(index: number): SamplePatient {
     uid: `patient-${index}`,
     name: `Patient ${index}`,
     email: `patient${index}@example.com`,
+  };
+}
+
+/** An order that no page shows has only the fields that lists filter and sort by, which is faster to write. */
+function buildOrder(index: number): Partial<Order> {
+  // The offset makes order-0 in_review and order-1 approved.
+  const status =
+    ORDER_STATUSES[(index + 1) % ORDER_STATUSES.length] ?? 'delivered';
+  const createdAt = getTimestampMs(index);
+  if (
+    index >= COMPLETE_ORDER_COUNT &&
+    index < ORDER_COUNT - COMPLETE_ORDER_COUNT
+  ) {
+    return { status, createdAt, paidAt: createdAt };
+  }
+  const patient = buildPatient(
+    index < LONG_LIST_LENGTH ? 0 : index % PATIENT_COUNT,
+  );
+  return {
+    ...buildSampleOrder(patient, [TREATMENT_PRODUCT], status, createdAt),
+    id: `order-${index}`,
+    reference: `SR-${100_000 + index}`,
   };
 }
 
@@ -52,24 +75,7 @@ export async function writeLargeDataset(firestore: Firestore): Promise<void> {
   }
 
   await writeDocuments(ORDER_COUNT, (batch, index) => {
-    const patient = buildPatient(
-      index < LONG_LIST_LENGTH ? 0 : index % PATIENT_COUNT,
-    );
-    // The offset makes order-0 in_review and order-1 approved.
-    const status =
-      ORDER_STATUSES[(index + 1) % ORDER_STATUSES.length] ?? 'delivered';
-    const order = buildSampleOrder(
-      patient,
-      [TREATMENT_PRODUCT],
-      status,
-      getTimestampMs(index),
-    );
-    const id = `order-${index}`;
-    batch.set(getOrders(firestore).doc(id), {
-      ...order,
-      id,
-      reference: `SR-${100_000 + index}`,
-    });
+    batch.set(firestore.doc(`orders/order-${index}`), buildOrder(index));
   });
 
   await writeDocuments(PATIENT_COUNT, (batch, index) => {

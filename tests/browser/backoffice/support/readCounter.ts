@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 declare global {
   interface Window {
     firestoreResponses: string[];
+    signInReadCount: number;
   }
 }
 
@@ -34,14 +35,35 @@ export async function installReadCounter(page: Page): Promise<void> {
   });
 }
 
-/** Returns the documents and counts that Firestore has sent since the page loaded. */
-export function getReadCount(page: Page): Promise<number> {
-  return page.evaluate(() => {
-    const documents =
-      window.firestoreResponses.join().match(/"documentChange"/g) ?? [];
-    const counts = performance
-      .getEntriesByType('resource')
-      .filter(entry => entry.name.includes(':runAggregationQuery'));
-    return documents.length + counts.length;
-  });
+function countDocumentReads(page: Page): Promise<number> {
+  return page.evaluate(
+    () =>
+      window.firestoreResponses.join().match(/"documentChange"/g)?.length ?? 0,
+  );
+}
+
+/** Records the reads that every page shares: the staff document and the navigation's counts. */
+export async function recordSignInReads(page: Page): Promise<void> {
+  await page.evaluate(
+    documentCount => {
+      const countRequests = performance
+        .getEntriesByType('resource')
+        .filter(entry => entry.name.includes(':runAggregationQuery'));
+      window.signInReadCount = documentCount + countRequests.length;
+    },
+    await countDocumentReads(page),
+  );
+}
+
+/** Returns the documents that Firestore sends during loadPage, plus the reads of signing in. */
+export async function countPageReads(
+  page: Page,
+  loadPage: () => Promise<void>,
+): Promise<number> {
+  const startCount = await countDocumentReads(page);
+  await loadPage();
+  const endCount = await countDocumentReads(page);
+  return (
+    endCount - startCount + (await page.evaluate(() => window.signInReadCount))
+  );
 }

@@ -6,6 +6,7 @@ import { createTestMessage } from '../../../support/testMessages';
 import { createTestOrder } from '../../../support/testOrders';
 import { createTestPatient } from '../../../support/testUsers';
 import { openBackoffice } from '../../support/backoffice';
+import { expect } from '../../support/fixtures';
 import {
   chooseImage,
   failNextCall,
@@ -71,6 +72,7 @@ const visitReviewStates: Scenario = async (page, inspectState) => {
   await openAsStaff(page, 'pharmacist', '/review');
   await inspectState('queue');
   await openPath(page, `/review/${order.id}`);
+  await expect(getButton(page, 'Approve and next')).toBeEnabled();
   await inspectState('order');
 
   await getButton(page, 'Reject and refund').click();
