@@ -106,7 +106,7 @@ test('a celebration keeps the search box focused and lets taps through', async (
   page,
 }) => {
   await openPreview(page, await createTestPatient());
-  await page.getByText("Choose this week's focus").waitFor();
+  await page.getByText('Pick a weekly focus').waitFor();
   await clickButton(page, 'Add food');
   await page.getByRole('searchbox').fill('53g porridge oats');
 

@@ -1,7 +1,6 @@
 import { createHabitTick, createWeeklyFocus, DAY_MS } from '@sorrel/domain';
 import { act, screen } from '@testing-library/react-native';
 import type { FakePlatform } from '../../dev/fakes/fakePlatform';
-import { selectOption } from '../support/diaryActions';
 import {
   openHabits,
   openHabitsOnNewPhone,

@@ -18,12 +18,18 @@ import {
   setOnline,
 } from '../browser/support/preview';
 import { clickButton } from '../browser/support/progress';
+import { SMALL_PHONE_VIEWPORT } from '../browser/support/viewports';
 import { createPatientWithHabits } from '../support/testHabits';
 import { createTestPatient } from '../support/testUsers';
 import { captureScreen } from './support/captureScreen';
 
 async function captureHabits(page: Page, name: string, text: string | RegExp) {
-  await page.getByText(text).last().scrollIntoViewIfNeeded();
+  // Centered on the small phone, `text` is on screen at both sizes.
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await page
+    .getByText(text)
+    .last()
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, `habits/${name}`);
 }
 
@@ -54,7 +60,7 @@ test('an established patient', async ({ page }) => {
 
 test('a new patient', async ({ page }) => {
   await openPreview(page, await createTestPatient());
-  await captureHabits(page, 'today-empty', "Choose this week's focus");
+  await captureHabits(page, 'today-empty', 'Pick a weekly focus');
   await openHabitsTab(page);
   await captureHabits(page, 'empty', 'One small habit a week');
   await setOnline(page, false);
@@ -62,10 +68,8 @@ test('a new patient', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Monday' }).click();
   await captureHabits(page, 'focus-manual-offline', '4 days to go');
   await page.getByRole('tab', { name: 'Today' }).click();
-  await page
-    .getByRole('checkbox', { name: 'Done today' })
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'habits/today-manual');
+  await page.getByRole('checkbox', { name: 'Done today' }).waitFor();
+  await captureHabits(page, 'today-manual', /^Breakfast$/);
 });
 
 test('a new week, with every badge', async ({ page }) => {
@@ -82,7 +86,7 @@ test('a new week, with every badge', async ({ page }) => {
     })),
   });
   await openPreview(page, patient);
-  await captureHabits(page, 'today-new-week', 'Same focus this week?');
+  await captureHabits(page, 'today-new-week', 'Same focus?');
   await openHabitsTab(page);
   await captureHabits(page, 'new-week', 'Keep the same focus?');
   await captureHabits(page, 'badges-complete', 'never uploaded');
@@ -107,7 +111,7 @@ test('a walk that cannot be checked', async ({ page }) => {
 
 test('a celebration', async ({ page }) => {
   await openPreview(page, await createTestPatient());
-  await page.getByText("Choose this week's focus").waitFor();
+  await page.getByText('Pick a weekly focus').waitFor();
   await clickButton(page, 'Add food');
   await page.getByRole('searchbox').fill('53g porridge oats');
   await page.getByLabel('Add Porridge oats, 53 g').first().click();

@@ -79,7 +79,13 @@ export function BadgeArtwork({
           strokeDasharray={isEarned ? undefined : '2 3'}
         />
       </Svg>
-      <View style={[StyleSheet.absoluteFill, styles.content]}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.content,
+          { paddingBottom: 4 * scale },
+        ]}
+      >
         <Icon
           name={BADGE_ICONS[badge.type]}
           size={18 * scale}

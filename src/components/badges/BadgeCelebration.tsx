@@ -79,9 +79,9 @@ const useStyles = createThemedStyles(colors => ({
     gap: CARD_GAP,
     paddingLeft: CARD_GAP,
     paddingRight: 52,
-    paddingVertical: 4,
+    paddingVertical: 3,
     borderRadius: RADII.largeCard,
-    backgroundColor: colors.brandEnd,
+    backgroundColor: colors.inverseSurface,
     boxShadow: SHADOWS.raised,
   },
 }));

@@ -9,6 +9,7 @@ import {
   type FocusWeek,
 } from '@sorrel/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useWeekActivity } from '../../hooks/habits/useWeekActivity';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
@@ -22,7 +23,11 @@ import { ChooseFocusButton } from './ChooseFocusButton';
 import { FocusCardSkeleton } from './FocusCardSkeleton';
 import { GoalWeek } from './GoalWeek';
 
+// In points at a font scale of 1. With less room the button wraps below the summary.
+const MIN_SUMMARY_WIDTH = 116;
+
 export function FocusCard({ weekStart, goal }: FocusWeek): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const { activity, walks, isLoading } = useWeekActivity(weekStart, [goal]);
   if (isLoading) {
     return <FocusCardSkeleton />;
@@ -32,9 +37,14 @@ export function FocusCard({ weekStart, goal }: FocusWeek): ReactNode {
     <>
       <Card variant="brand">
         <Row justify="space-between">
-          <AppText isFlexible variant="caption" color="onBrandMuted">
-            This week's focus · {formatWeekRange(weekStart)}
-          </AppText>
+          <Row canWrap gap="xs" style={styles.weekLabel}>
+            <AppText variant="caption" color="onBrandMuted">
+              This week's focus
+            </AppText>
+            <AppText variant="caption" weight="semibold" color="onBrand">
+              {formatWeekRange(weekStart)}
+            </AppText>
+          </Row>
           {progress.kind === 'auto' && <Pill label="Automatic" />}
         </Row>
         <Column>
@@ -48,8 +58,10 @@ export function FocusCard({ weekStart, goal }: FocusWeek): ReactNode {
         <GoalWeek weekStart={weekStart} progress={progress} variant="brand" />
         <Divider isDashed color="onBrandOutline" />
         <Row canWrap justify="space-between">
-          <Column>
-            <Row gap="xs">
+          <Column
+            style={{ flexGrow: 1, flexBasis: MIN_SUMMARY_WIDTH * fontScale }}
+          >
+            <Row canWrap gap="xs">
               <AppText variant="subheading" color="onBrand">
                 {formatDayProgress(progress)}
               </AppText>
@@ -75,3 +87,5 @@ export function FocusCard({ weekStart, goal }: FocusWeek): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ weekLabel: { flex: 1, rowGap: 0 } });

@@ -113,7 +113,8 @@ const styles = StyleSheet.create({
   day: { flex: 1, alignItems: 'center', gap: 4 },
   disc: {
     width: 36,
-    height: 36,
+    maxWidth: '88%',
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,

@@ -30,7 +30,7 @@ export const TodayFocusCard = memo(function TodayFocusCard(): ReactNode {
           <Column isFlexible>
             <ListRow
               icon={GOAL_ICONS[goal.id]}
-              title="Same focus this week?"
+              title="Same focus?"
               subtitle={goal.title}
               trailing={false}
               accessibilityLabel="Choose a different focus"
@@ -52,7 +52,7 @@ export const TodayFocusCard = memo(function TodayFocusCard(): ReactNode {
     <ListCard>
       <ListRow
         icon="sprout"
-        title="Choose this week's focus"
+        title="Pick a weekly focus"
         subtitle="One small habit at a time"
         onPress={() => navigation.navigate('ChooseFocus')}
       />

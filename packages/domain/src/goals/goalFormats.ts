@@ -14,7 +14,7 @@ export function formatGoalRule(
 ): string {
   switch (goal.id) {
     case 'proteinEveryMeal':
-      return `A day counts when each main meal you log has ${MIN_MEAL_PROTEIN_G}\u00a0g or more.`;
+      return `A day counts when each main meal reaches ${MIN_MEAL_PROTEIN_G}\u00a0g.`;
     case 'reachFibreTarget':
       return `A day counts when your fibre adds up to ${formatNumber(fibreTargetG, 1)}\u00a0g.`;
     case 'logBreakfast':
