@@ -69,6 +69,15 @@ export async function closeApp(): Promise<void> {
 
 afterEach(closeApp);
 
+/** Returns a function that awaits the calls in flight, which deleteApp would cancel. */
+function trackFunctionCalls(): () => Promise<void> {
+  const fetchSpy = jest.spyOn(globalThis, 'fetch');
+  return async () => {
+    await Promise.allSettled(fetchSpy.mock.results.map(({ value }) => value));
+    fetchSpy.mockRestore();
+  };
+}
+
 /** Launches the whole app on a fake phone, against the emulators. */
 export async function renderApp({
   patient,
@@ -87,9 +96,11 @@ export async function renderApp({
     firebase,
     config: { websiteUrl: TEST_WEBSITE_URL, appVersion: '1.0.0' },
   };
+  const waitForCalls = hasPushService ? trackFunctionCalls() : null;
   let unmountApp: (() => Promise<void>) | null = null;
   closeRunningApp = async () => {
     await unmountApp?.();
+    await waitForCalls?.();
     await terminate(firebase.firestore);
     await deleteApp(firebase.app);
   };
