@@ -23,16 +23,24 @@ const grantOptionsSchema = revokeOptionsSchema.shape({
 
 function createDependencies(projectId: string): StaffDependencies {
   const app = initializeApp({ projectId });
-  return { auth: getAuth(app), firestore: getFirestore(app), clock: { getNowMs: Date.now } };
+  return {
+    auth: getAuth(app),
+    firestore: getFirestore(app),
+    clock: { getNowMs: Date.now },
+  };
 }
 
 async function runGrant(options: unknown): Promise<void> {
-  const { project, ...member } = grantOptionsSchema.validateSync(options, { stripUnknown: true });
+  const { project, ...member } = grantOptionsSchema.validateSync(options, {
+    stripUnknown: true,
+  });
   const dependencies = createDependencies(project);
   const { isNewUser } = await grantStaffRole(dependencies, member);
   console.log(`Granted role ${member.role} to ${member.email}.`);
   if (isNewUser) {
-    const link = await dependencies.auth.generatePasswordResetLink(member.email);
+    const link = await dependencies.auth.generatePasswordResetLink(
+      member.email,
+    );
     console.log(`Send them this link to set a password: ${link}`);
   }
 }
@@ -60,7 +68,9 @@ async function runCommand(): Promise<void> {
     case 'revoke':
       return runRevoke(values);
     default:
-      throw new Error(`command must be grant or revoke, got "${positionals.join(' ')}"`);
+      throw new Error(
+        `command must be grant or revoke, got "${positionals.join(' ')}"`,
+      );
   }
 }
 

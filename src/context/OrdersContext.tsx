@@ -1,4 +1,8 @@
-import { basketSchema, orderOverviewSchema } from '@sorrel/domain';
+import {
+  basketSchema,
+  checkoutDraftSchema,
+  orderOverviewSchema,
+} from '@sorrel/domain';
 import {
   createContext,
   useContext,
@@ -6,15 +10,11 @@ import {
   useMemo,
   type ReactNode,
 } from 'react';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppServices } from '../config/appServices';
 import { logFailure } from '../helpers/logFailure';
 import { subscribeToOrderOverview } from '../services/order.service';
 import { BasketStore } from '../storage/BasketStore';
-import {
-  EMPTY_CHECKOUT_DRAFT,
-  type CheckoutDraft,
-} from '../storage/checkoutDraft';
+import { CheckoutDraftStore } from '../storage/CheckoutDraftStore';
 import { createValueStore } from '../storage/valueStore';
 import { OrderFeed } from '../sync/OrderFeed';
 import { useServices } from './ServicesContext';
@@ -23,7 +23,7 @@ import { useUserId } from './SessionContext';
 interface OrderStores {
   orderFeed: OrderFeed;
   basketStore: BasketStore;
-  draftStore: StoreApi<CheckoutDraft>;
+  draftStore: CheckoutDraftStore;
 }
 
 const OrdersContext = createContext<OrderStores | null>(null);
@@ -52,7 +52,12 @@ function createOrderStores(
         schema: basketSchema,
       }),
     ),
-    draftStore: createStore(() => EMPTY_CHECKOUT_DRAFT),
+    draftStore: new CheckoutDraftStore(
+      createValueStore(keyValueStorage, userId, {
+        name: 'checkoutDraft',
+        schema: checkoutDraftSchema,
+      }),
+    ),
   };
 }
 
@@ -70,7 +75,8 @@ export function OrdersProvider({
   );
 
   useEffect(() => {
-    const { orderFeed, basketStore } = stores;
+    const { orderFeed, basketStore, draftStore } = stores;
+    draftStore.restoreDraft().catch(error => logFailure('restoreDraft', error));
     basketStore
       .restoreBasket()
       .catch(error => logFailure('restoreBasket', error));

@@ -84,7 +84,7 @@ export type RootStackParamList = {
   CheckIn: CheckoutStepParams & { focusedField?: string };
   CheckoutAddress: CheckoutStepParams;
   CheckoutPayment: { checkout: Checkout };
-  OrderPlaced: { order: Order };
+  OrderPlaced: { order: Order; hasUnappliedChanges: boolean };
   Addresses: undefined;
   AddressForm: { address: Address | null; focusedField?: string };
   Settings: undefined;

@@ -5,10 +5,9 @@ import {
   type FakePlatform,
 } from '../../dev/fakes/fakePlatform';
 import { getOrders } from '../../functions/src/orders/orderCollection';
-import { renderOrdersTab } from '../support/orderActions';
+import { renderOrdersTab, tapButton } from '../support/orderActions';
 import { createReorderPatient } from '../support/orderPatients';
 import { closeApp, renderApp } from '../support/renderApp';
-import { pressButton } from '../support/signInActions';
 import { createTestOrder, setTestOpenDate } from '../support/testOrders';
 import { createTestPatient } from '../support/testUsers';
 
@@ -55,7 +54,7 @@ it('requests the notification permission only when the patient asks for a remind
   const { notificationPermission } = await renderBeforeOpenDate();
   expect(await notificationPermission.getStatus()).toBe('undetermined');
 
-  await pressButton('Remind me at 8am');
+  await tapButton('Remind me at 8am');
 
   expect(await screen.findByText("We'll remind you at 8am")).toBeVisible();
 });
@@ -64,8 +63,8 @@ it('links to the OS settings after the permission is denied', async () => {
   const { notificationPermission, linkOpener } = await renderBeforeOpenDate();
   notificationPermission.setPromptResult('denied');
 
-  await pressButton('Remind me at 8am');
-  await pressButton('Allow reminders in phone settings');
+  await tapButton('Remind me at 8am');
+  await tapButton('Allow reminders in phone settings');
 
   expect(linkOpener.settingsOpenCount).toBe(1);
 });

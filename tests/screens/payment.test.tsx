@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
+import { EventEmitter, once } from 'node:events';
 import type { FakePlatform } from '../../dev/fakes/fakePlatform';
 import { FAKE_CARDS } from '../../dev/functions/FakePaymentGateway';
 import { TREATMENT_PRODUCT } from '../../dev/seed/pharmacy/products';
@@ -9,14 +10,17 @@ import {
   openReorderPayment,
   payWithCard,
   renderOrdersTab,
+  tapButton,
 } from '../support/orderActions';
 import {
   createReorderPatient,
   listChargedAmounts,
 } from '../support/orderPatients';
-import { pressButton } from '../support/signInActions';
+import { fillField } from '../support/signInActions';
 import { listServerOrders } from '../support/testOrders';
 import type { TestUser } from '../support/testUsers';
+
+const UNAPPLIED_CHANGES_TEXT = "Your latest changes aren't in this order";
 
 let patient: TestUser;
 let platform: FakePlatform;
@@ -46,9 +50,9 @@ function replaceResponse(
 it('places an order that awaits review', async () => {
   await openReorderPayment();
 
-  await pressButton('Pay £149.00');
+  await tapButton('Pay £149.00');
   await findOrderConfirmation();
-  await pressButton('Done');
+  await tapButton('Done');
 
   expect(await screen.findByText('Awaiting review')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Reorder' })).toBeDisabled();
@@ -90,22 +94,56 @@ it('settles a gateway timeout with one charge', async () => {
   expect(await listChargedAmounts(patient)).toEqual([14900]);
 });
 
-it('charges once when the response is lost and the patient retries', async () => {
+describe('after a payment whose response is lost', () => {
+  beforeEach(async () => {
+    await openReorderPayment();
+    // Without the listener, only a retry can reveal that the charge succeeded.
+    await act(() => disableNetwork(services.firebase.firestore));
+    replaceResponse('payOrder', () => Promise.reject(new TypeError('timeout')));
+    await tapButton('Pay £149.00');
+    await screen.findByText("We couldn't confirm your payment");
+    jest.restoreAllMocks();
+  });
+
+  it('charges once when the patient retries', async () => {
+    await tapButton('Pay £149.00');
+
+    await findOrderConfirmation();
+    expect(screen.queryByText(UNAPPLIED_CHANGES_TEXT)).toBeNull();
+    expect(await listChargedAmounts(patient)).toEqual([14900]);
+    expect(await listServerOrders(patient)).toMatchObject([
+      { status: 'in_review' },
+    ]);
+  });
+
+  it('reports that a later answer is not in the order', async () => {
+    await tapButton('Edit health check-in');
+    fillField('Your current weight', '88');
+    await tapButton('Done');
+
+    await tapButton('Pay £149.00');
+
+    expect(await screen.findByText(UNAPPLIED_CHANGES_TEXT)).toBeVisible();
+  });
+});
+
+it('stays on the payment step while a payment is in flight', async () => {
   await openReorderPayment();
-  // Without the listener, only a retry can reveal that the charge succeeded.
-  await act(() => disableNetwork(services.firebase.firestore));
-  replaceResponse('payOrder', () => Promise.reject(new TypeError('timeout')));
-  await pressButton('Pay £149.00');
-  await screen.findByText("We couldn't confirm your payment");
-  jest.restoreAllMocks();
+  const network = new EventEmitter();
+  const disconnection = once(network, 'disconnect');
+  replaceResponse('createOrder', async () => {
+    await disconnection;
+    throw new TypeError('timeout');
+  });
+  await tapButton('Pay £149.00');
+  await screen.findByRole('button', { busy: true });
 
-  await pressButton('Pay £149.00');
+  await tapButton('Back');
+  network.emit('disconnect');
 
-  await findOrderConfirmation();
-  expect(await listChargedAmounts(patient)).toEqual([14900]);
-  expect(await listServerOrders(patient)).toMatchObject([
-    { status: 'in_review' },
-  ]);
+  expect(
+    await screen.findByText("We couldn't confirm your payment"),
+  ).toBeVisible();
 });
 
 it('blocks payment when the server has no gateway', async () => {

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
+import type { Order } from '@sorrel/domain';
+import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { TREATMENT_PRODUCT } from '../../dev/seed/pharmacy/products';
+import { getOrders } from '../../functions/src/orders/orderCollection';
 import { test } from '../browser/support/fixtures';
 import { setOnline } from '../browser/support/preview';
 import {
@@ -13,14 +16,15 @@ import {
   openOrdersPage,
 } from './support/orderPages';
 
-async function openPaymentStep(page: Page): Promise<void> {
+async function openPaymentStep(page: Page): Promise<Order> {
   const patient = await createReorderPatient();
-  await createTestOrder(patient, 'awaiting_payment');
+  const order = await createTestOrder(patient, 'awaiting_payment');
   await openOrdersPage(page, patient);
   await clickButton(page, 'Finish and pay');
   await captureOrderScreen(page, 'checkout-resumed', 'still right?');
   await clickButton(page, 'Confirm and continue');
   await clickButton(page, 'Continue');
+  return order;
 }
 
 test('checkout steps', async ({ page }) => {
@@ -65,6 +69,18 @@ test('payment outcomes', async ({ page }) => {
   await captureOrderScreen(page, 'checkout-confirming', 'Your bank is taking');
   await page.unroute('**/checkPayment');
   await captureOrderScreen(page, 'checkout-placed', 'Turn on reminders');
+});
+
+test('order paid with earlier details', async ({ page }) => {
+  const order = await openPaymentStep(page);
+  await page.getByRole('button', { name: 'Pay £149.00' }).waitFor();
+  await getOrders(getEmulatorAdmin().firestore).doc(order.id).update({
+    status: 'in_review',
+    paymentStatus: 'paid',
+    paidAt: Date.now(),
+    'address.town': 'York',
+  });
+  await captureOrderScreen(page, 'checkout-placed-earlier', 'latest changes');
 });
 
 test('payments unavailable', async ({ page }) => {

@@ -1,7 +1,7 @@
 import type { SavedCard } from '@sorrel/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, type RenderedApp } from './renderApp';
-import { fillField, pressButton, pressTab } from './signInActions';
+import { fillField, pressTab } from './signInActions';
 
 export async function renderOrdersTab(
   options: Parameters<typeof renderApp>[0],
@@ -9,6 +9,14 @@ export async function renderOrdersTab(
   const app = await renderApp(options);
   await pressTab('Orders');
   return app;
+}
+
+/** Unlike pressButton, this skips the 130 ms for which userEvent holds a press. */
+export async function tapButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 export async function selectRadio(name: string | RegExp): Promise<void> {
@@ -23,19 +31,19 @@ export function answerCheckInQuestions(): void {
 
 /** Goes from the Orders tab to the loaded payment step of a reorder. */
 export async function openReorderPayment(): Promise<void> {
-  await pressButton('Reorder');
+  await tapButton('Reorder');
   fillField('Your current weight', '92,1');
   answerCheckInQuestions();
-  await pressButton('Continue');
+  await tapButton('Continue');
   await screen.findByRole('radio', { name: /12 Example Road/ });
-  await pressButton('Continue');
+  await tapButton('Continue');
   await screen.findByRole('button', { name: 'Pay £149.00' });
 }
 
 export async function payWithCard({ brand, last4 }: SavedCard): Promise<void> {
-  await pressButton('Change card');
+  await tapButton('Change card');
   await selectRadio(`${brand} ending ${last4}`);
-  await pressButton(/^Pay £/);
+  await tapButton(/^Pay £/);
 }
 
 export function findOrderConfirmation() {

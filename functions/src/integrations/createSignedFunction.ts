@@ -1,6 +1,10 @@
 import { CallableError } from '@sorrel/domain';
 import { onRequest } from 'firebase-functions/https';
-import type { HttpsFunction, HttpsOptions, Request } from 'firebase-functions/https';
+import type {
+  HttpsFunction,
+  HttpsOptions,
+  Request,
+} from 'firebase-functions/https';
 import { toHttpsError } from '../core/toHttpsError';
 import type { ServerDependencies } from '../dependencies';
 import { isSignatureValid } from './signature';
@@ -26,7 +30,9 @@ export function createSignedFunction(
         throw error;
       }
       const { reason, field, message } = error;
-      response.status(toHttpsError(error).httpErrorCode.status).json({ error: { reason, field, message } });
+      response
+        .status(toHttpsError(error).httpErrorCode.status)
+        .json({ error: { reason, field, message } });
     }
   });
 }
@@ -42,7 +48,9 @@ function assertSignature(
     // rawBody is undefined when the request has no body.
     body: request.rawBody ?? '',
   };
-  if (!isSignatureValid(getSigningSecret(integration), message, clock.getNowMs())) {
+  if (
+    !isSignatureValid(getSigningSecret(integration), message, clock.getNowMs())
+  ) {
     throw new CallableError(
       'unauthenticated',
       'X-Sorrel-Signature does not match, or X-Sorrel-Timestamp is not within 5 minutes',

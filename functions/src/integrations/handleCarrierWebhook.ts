@@ -22,7 +22,10 @@ export async function handleCarrierWebhook(
   dependencies: ServerDependencies,
   body: unknown,
 ): Promise<{ deliveredOrderCount: number }> {
-  const { carrier, trackingNumber, status } = parseRequest(carrierEventSchema, body);
+  const { carrier, trackingNumber, status } = parseRequest(
+    carrierEventSchema,
+    body,
+  );
   if (status !== 'delivered') {
     return { deliveredOrderCount: 0 };
   }
@@ -32,6 +35,8 @@ export async function handleCarrierWebhook(
     .where('status', '==', 'dispatched')
     .limit(MAX_ORDERS_PER_PARCEL)
     .get();
-  await Promise.all(docs.map(({ id }) => markOrderDelivered(dependencies, CARRIER_ACTOR, id)));
+  await Promise.all(
+    docs.map(({ id }) => markOrderDelivered(dependencies, CARRIER_ACTOR, id)),
+  );
   return { deliveredOrderCount: docs.length };
 }

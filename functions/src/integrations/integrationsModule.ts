@@ -6,7 +6,17 @@ import { registerPatient } from './registerPatient';
 export const integrationsModule: FunctionModule = {
   endpoints: [],
   createTriggers: (dependencies, entryOptions) => ({
-    registerPatient: createSignedFunction(dependencies, 'website', registerPatient, entryOptions.registerPatient),
-    handleCarrierWebhook: createSignedFunction(dependencies, 'carrier', handleCarrierWebhook, entryOptions.handleCarrierWebhook),
+    registerPatient: createSignedFunction(
+      dependencies,
+      'website',
+      registerPatient,
+      entryOptions.registerPatient,
+    ),
+    handleCarrierWebhook: createSignedFunction(
+      dependencies,
+      'carrier',
+      handleCarrierWebhook,
+      entryOptions.handleCarrierWebhook,
+    ),
   }),
 };

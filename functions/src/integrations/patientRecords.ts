@@ -14,7 +14,10 @@ export function writePatientRecords(
   const { userId, email, name, createdAt } = account;
   const userReference = firestore.collection('users').doc(userId);
   transaction.create(getAccounts(firestore).doc(userId), account);
-  transaction.set(userReference, createDefaultProfile({ id: userId, email, displayName: name, createdAt }));
+  transaction.set(
+    userReference,
+    createDefaultProfile({ id: userId, email, displayName: name, createdAt }),
+  );
   transaction.set(userReference.collection('addresses').doc(address.id), {
     ...address,
     userId,

@@ -12,12 +12,19 @@ interface SignedMessage {
   body: Buffer | string;
 }
 
-export function createSignature(secret: string, timestamp: string, body: Buffer | string): string {
+export function createSignature(
+  secret: string,
+  timestamp: string,
+  body: Buffer | string,
+): string {
   // An unbound secret reads as "", with which anyone could sign.
   if (secret === '') {
     throw new Error('signing secret must not be empty');
   }
-  return createHmac('sha256', secret).update(`${timestamp}.`).update(body).digest('hex');
+  return createHmac('sha256', secret)
+    .update(`${timestamp}.`)
+    .update(body)
+    .digest('hex');
 }
 
 export function isSignatureValid(
@@ -25,8 +32,13 @@ export function isSignatureValid(
   { timestamp, signature, body }: SignedMessage,
   nowMs: number,
 ): boolean {
-  const isRecent = Math.abs(nowMs - Number(timestamp) * 1000) <= MAX_CLOCK_SKEW_MS;
+  const isRecent =
+    Math.abs(nowMs - Number(timestamp) * 1000) <= MAX_CLOCK_SKEW_MS;
   const expected = Buffer.from(createSignature(secret, timestamp, body));
   const actual = Buffer.from(signature.toLowerCase());
-  return isRecent && actual.length === expected.length && timingSafeEqual(actual, expected);
+  return (
+    isRecent &&
+    actual.length === expected.length &&
+    timingSafeEqual(actual, expected)
+  );
 }

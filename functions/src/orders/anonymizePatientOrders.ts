@@ -22,21 +22,38 @@ export async function anonymizePatientOrders(
   userId: string,
 ): Promise<void> {
   const { firestore } = dependencies;
-  await forEachPage(getOrders(firestore).where('userId', '==', userId), documents =>
-    Promise.all(documents.map(({ id }) => anonymizeOrder(dependencies, id))),
+  await forEachPage(
+    getOrders(firestore).where('userId', '==', userId),
+    documents =>
+      Promise.all(documents.map(({ id }) => anonymizeOrder(dependencies, id))),
   );
   // Events come second: an order that still has a userId can add more of them.
-  await forEachPage(getAuditEvents(firestore).where('userId', '==', userId), documents =>
-    Promise.all(
-      documents.map(({ ref }) => ref.update({ userId: null, patientName: null, detail: null, note: null })),
-    ),
+  await forEachPage(
+    getAuditEvents(firestore).where('userId', '==', userId),
+    documents =>
+      Promise.all(
+        documents.map(({ ref }) =>
+          ref.update({
+            userId: null,
+            patientName: null,
+            detail: null,
+            note: null,
+          }),
+        ),
+      ),
   );
   await getEligibilities(firestore).doc(userId).delete();
 }
 
-async function anonymizeOrder(dependencies: ServerDependencies, orderId: string): Promise<void> {
-  const anonymizedOrder = await updateOrder(dependencies, SYSTEM_ACTOR, orderId, order =>
-    planAnonymization(order, dependencies.clock.getNowMs()),
+async function anonymizeOrder(
+  dependencies: ServerDependencies,
+  orderId: string,
+): Promise<void> {
+  const anonymizedOrder = await updateOrder(
+    dependencies,
+    SYSTEM_ACTOR,
+    orderId,
+    order => planAnonymization(order, dependencies.clock.getNowMs()),
   );
   await reconcileOrderPayment(dependencies, anonymizedOrder);
 }
@@ -46,7 +63,10 @@ function planAnonymization(currentOrder: Order, nowMs: number): OrderChange {
   const chargeFields = order.paymentStatus === 'pending' ? {} : NO_OPEN_CHARGE;
   return {
     action: 'order_anonymized',
-    detail: order.status === currentOrder.status ? 'Account deleted' : 'Account deleted, order cancelled',
+    detail:
+      order.status === currentOrder.status
+        ? 'Account deleted'
+        : 'Account deleted, order cancelled',
     fields: {
       ...order,
       ...chargeFields,
@@ -72,6 +92,7 @@ function cancelIfUndispatched(order: Order, nowMs: number): Order {
     status,
     cancelledAt: nowMs,
     isOverdue: false,
-    paymentStatus: order.paymentStatus === 'paid' ? 'refund_pending' : order.paymentStatus,
+    paymentStatus:
+      order.paymentStatus === 'paid' ? 'refund_pending' : order.paymentStatus,
   };
 }

@@ -17,11 +17,18 @@ export async function cancelOrder(
     }
     const status = requireNextStatus(order, 'cancel');
     if (order.paymentStatus === 'pending') {
-      throw new CallableError('payment_pending', 'order cannot be cancelled while paymentStatus is pending');
+      throw new CallableError(
+        'payment_pending',
+        'order cannot be cancelled while paymentStatus is pending',
+      );
     }
     return {
       action: 'order_cancelled',
-      fields: { ...NO_OPEN_CHARGE, status, cancelledAt: context.clock.getNowMs() },
+      fields: {
+        ...NO_OPEN_CHARGE,
+        status,
+        cancelledAt: context.clock.getNowMs(),
+      },
     };
   });
 }

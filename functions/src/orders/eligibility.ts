@@ -1,9 +1,21 @@
-import { CallableError, eligibilitySchema, findReorderRestriction, formatDateWithYear, getUkDate } from '@sorrel/domain';
+import {
+  CallableError,
+  eligibilitySchema,
+  findReorderRestriction,
+  formatDateWithYear,
+  getUkDate,
+} from '@sorrel/domain';
 import type { Eligibility, Order } from '@sorrel/domain';
-import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  Firestore,
+  Transaction,
+} from 'firebase-admin/firestore';
 import { getTypedCollection } from '../core/collections';
 
-export function getEligibilities(firestore: Firestore): CollectionReference<Eligibility> {
+export function getEligibilities(
+  firestore: Firestore,
+): CollectionReference<Eligibility> {
   return getTypedCollection(firestore, 'eligibility', eligibilitySchema);
 }
 
@@ -12,7 +24,9 @@ export async function readEligibility(
   transaction: Transaction,
   userId: string,
 ): Promise<Eligibility> {
-  const snapshot = await transaction.get(getEligibilities(firestore).doc(userId));
+  const snapshot = await transaction.get(
+    getEligibilities(firestore).doc(userId),
+  );
   return (
     snapshot.data() ?? {
       userId,
@@ -28,7 +42,10 @@ export function writeEligibility(
   transaction: Transaction,
   eligibility: Eligibility,
 ): void {
-  transaction.set(getEligibilities(firestore).doc(eligibility.userId), eligibility);
+  transaction.set(
+    getEligibilities(firestore).doc(eligibility.userId),
+    eligibility,
+  );
 }
 
 export function assertReorderAllowed(
@@ -39,16 +56,29 @@ export function assertReorderAllowed(
   const orders = latestOrder === undefined ? [] : [latestOrder];
   const restriction = findReorderRestriction(nextOrderOpensOn, orders, nowMs);
   if (restriction?.reason === 'in_review') {
-    throw new CallableError('order_in_review', 'a treatment order has status in_review');
+    throw new CallableError(
+      'order_in_review',
+      'a treatment order has status in_review',
+    );
   }
   if (restriction !== null) {
-    throw new CallableError('reorder_not_open', `nextOrderOpensOn is ${nextOrderOpensOn}`);
+    throw new CallableError(
+      'reorder_not_open',
+      `nextOrderOpensOn is ${nextOrderOpensOn}`,
+    );
   }
 }
 
-export function assertOpenDateNotPast(nextOrderOpensOn: string, nowMs: number): void {
+export function assertOpenDateNotPast(
+  nextOrderOpensOn: string,
+  nowMs: number,
+): void {
   if (nextOrderOpensOn < getUkDate(nowMs)) {
-    throw new CallableError('invalid_input', 'Choose today or a later date', 'nextOrderOpensOn');
+    throw new CallableError(
+      'invalid_input',
+      'Choose today or a later date',
+      'nextOrderOpensOn',
+    );
   }
 }
 

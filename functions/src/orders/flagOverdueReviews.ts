@@ -6,7 +6,9 @@ import type { ServerDependencies } from '../dependencies';
 import { getOrders } from './orderCollection';
 import { updateOrder } from './updateOrder';
 
-export async function flagOverdueReviews(dependencies: ServerDependencies): Promise<void> {
+export async function flagOverdueReviews(
+  dependencies: ServerDependencies,
+): Promise<void> {
   const { firestore, clock } = dependencies;
   const overdueOrders = getOrders(firestore)
     .where('status', '==', 'in_review')
@@ -18,9 +20,15 @@ export async function flagOverdueReviews(dependencies: ServerDependencies): Prom
   );
 }
 
-function flagOrder(dependencies: ServerDependencies, orderId: string): Promise<Order> {
+function flagOrder(
+  dependencies: ServerDependencies,
+  orderId: string,
+): Promise<Order> {
   return updateOrder(dependencies, SYSTEM_ACTOR, orderId, order => {
-    if (order.isOverdue || !isReviewOverdue(order, dependencies.clock.getNowMs())) {
+    if (
+      order.isOverdue ||
+      !isReviewOverdue(order, dependencies.clock.getNowMs())
+    ) {
       return null;
     }
     return { action: 'review_overdue', fields: { isOverdue: true } };

@@ -4,9 +4,13 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { OrderPricing } from './priceItems';
 
 /** The fields that a patient can change until the order is paid. */
-export type OrderDetails = OrderPricing & Pick<Order, 'checkIn' | 'addressId' | 'address'>;
+export type OrderDetails = OrderPricing &
+  Pick<Order, 'checkIn' | 'addressId' | 'address'>;
 
-type OrderIdentity = Pick<Order, 'id' | 'reference' | 'userId' | 'patientName' | 'kind' | 'createdAt'>;
+type OrderIdentity = Pick<
+  Order,
+  'id' | 'reference' | 'userId' | 'patientName' | 'kind' | 'createdAt'
+>;
 
 export function buildUnpaidOrder(fields: OrderIdentity & OrderDetails): Order {
   return {
@@ -43,7 +47,9 @@ export async function reserveOrderReference(
   transaction: Transaction,
 ): Promise<string> {
   for (;;) {
-    const reservation = firestore.collection('orderReferences').doc(generateOrderReference());
+    const reservation = firestore
+      .collection('orderReferences')
+      .doc(generateOrderReference());
     if (!(await transaction.get(reservation)).exists) {
       transaction.create(reservation, {});
       return reservation.id;

@@ -18,7 +18,10 @@ export function assertOrderOwner(order: Order, userId: string): void {
   }
 }
 
-export function requireNextStatus(order: Order, action: OrderAction): OrderStatus {
+export function requireNextStatus(
+  order: Order,
+  action: OrderAction,
+): OrderStatus {
   const nextStatus = getNextOrderStatus(order.status, action);
   if (nextStatus === null) {
     throw new CallableError(
@@ -29,7 +32,10 @@ export function requireNextStatus(order: Order, action: OrderAction): OrderStatu
   return nextStatus;
 }
 
-export async function readOrder(firestore: Firestore, orderId: string): Promise<Order> {
+export async function readOrder(
+  firestore: Firestore,
+  orderId: string,
+): Promise<Order> {
   const snapshot = await getOrders(firestore).doc(orderId).get();
   return requireOrder(snapshot.data(), orderId);
 }

@@ -24,14 +24,23 @@ export const ordersModule: FunctionModule = {
     definePatientEndpoint(createOrderCallable, createOrder),
     definePatientEndpoint(cancelOrderCallable, cancelOrder),
     defineStaffEndpoint(reviewOrderCallable, ['pharmacist'], reviewOrder),
-    defineStaffEndpoint(setNextOrderDateCallable, ['pharmacist'], setNextOrderDate),
+    defineStaffEndpoint(
+      setNextOrderDateCallable,
+      ['pharmacist'],
+      setNextOrderDate,
+    ),
     defineStaffEndpoint(dispatchOrderCallable, STAFF_ROLES, dispatchOrder),
     defineStaffEndpoint(correctTrackingCallable, STAFF_ROLES, correctTracking),
-    defineStaffEndpoint(markOrderDeliveredCallable, STAFF_ROLES, (context, { orderId }) =>
-      markOrderDelivered(context, toStaffActor(context.staffMember), orderId),
+    defineStaffEndpoint(
+      markOrderDeliveredCallable,
+      STAFF_ROLES,
+      (context, { orderId }) =>
+        markOrderDelivered(context, toStaffActor(context.staffMember), orderId),
     ),
   ],
   createTriggers: dependencies => ({
-    flagOverdueReviews: onSchedule('every 15 minutes', () => flagOverdueReviews(dependencies)),
+    flagOverdueReviews: onSchedule('every 15 minutes', () =>
+      flagOverdueReviews(dependencies),
+    ),
   }),
 };

@@ -1,5 +1,12 @@
 import { calculateTotalPence, CallableError } from '@sorrel/domain';
-import type { BasketItem, Order, OrderItem, OrderKind, Product, ProductKind } from '@sorrel/domain';
+import type {
+  BasketItem,
+  Order,
+  OrderItem,
+  OrderKind,
+  Product,
+  ProductKind,
+} from '@sorrel/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { getProducts } from '../products/productCollection';
 
@@ -22,7 +29,11 @@ export async function priceItems(
   );
   const products = snapshots.map(snapshot => snapshot.data());
   const items = basket.map(({ sku, qty }, index): OrderItem => {
-    const { name, pricePence, inStock } = requireProduct(products[index], sku, orderKind);
+    const { name, pricePence, inStock } = requireProduct(
+      products[index],
+      sku,
+      orderKind,
+    );
     if (!inStock) {
       throw new CallableError('out_of_stock', `product ${sku} is out of stock`);
     }
@@ -35,10 +46,17 @@ export async function priceItems(
   };
 }
 
-export function requireProduct(product: Product | undefined, sku: string, orderKind: OrderKind): Product {
+export function requireProduct(
+  product: Product | undefined,
+  sku: string,
+  orderKind: OrderKind,
+): Product {
   const productKind = PRODUCT_KINDS_BY_ORDER_KIND[orderKind];
   if (product?.kind !== productKind) {
-    throw new CallableError('product_unavailable', `no ${productKind} product has sku ${sku}`);
+    throw new CallableError(
+      'product_unavailable',
+      `no ${productKind} product has sku ${sku}`,
+    );
   }
   return product;
 }

@@ -4,13 +4,21 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { appendAuditEvent, toStaffActor } from '../core/auditLog';
 import type { StaffContext } from '../core/endpoint';
 import { sendDueRefund } from '../payments/refunds';
-import { assertOpenDateNotPast, describeOpenDate, readEligibility, writeEligibility } from './eligibility';
+import {
+  assertOpenDateNotPast,
+  describeOpenDate,
+  readEligibility,
+  writeEligibility,
+} from './eligibility';
 import { getAuditSubject } from './orderCollection';
 import { requireNextStatus } from './orderGuards';
 import { updateOrder } from './updateOrder';
 import type { OrderChange } from './updateOrder';
 
-export async function reviewOrder(context: StaffContext, request: ReviewOrderRequest): Promise<Order> {
+export async function reviewOrder(
+  context: StaffContext,
+  request: ReviewOrderRequest,
+): Promise<Order> {
   const reviewedOrder = await updateOrder(
     context,
     toStaffActor(context.staffMember),
@@ -30,10 +38,16 @@ async function planReview(
   const { decision, note, rejectionReason } = request;
   if (order.reviewerId !== null) {
     const storedDecision = order.status === 'rejected' ? 'reject' : 'approve';
-    if (order.reviewerId === staffMember.userId && storedDecision === decision) {
+    if (
+      order.reviewerId === staffMember.userId &&
+      storedDecision === decision
+    ) {
       return null;
     }
-    throw new CallableError('already_reviewed', `order ${order.id} already has decision ${storedDecision}`);
+    throw new CallableError(
+      'already_reviewed',
+      `order ${order.id} already has decision ${storedDecision}`,
+    );
   }
   const fields: Partial<Order> = {
     status: requireNextStatus(order, decision),
@@ -67,8 +81,16 @@ async function advanceOpenDate(
   }
   const { firestore, clock, staffMember } = context;
   const nowMs = clock.getNowMs();
-  const eligibility = await readEligibility(firestore, transaction, order.userId);
-  const calculatedDate = calculateNextOrderDate(nowMs, order.supplyDays, eligibility.nextOrderOpensOn);
+  const eligibility = await readEligibility(
+    firestore,
+    transaction,
+    order.userId,
+  );
+  const calculatedDate = calculateNextOrderDate(
+    nowMs,
+    order.supplyDays,
+    eligibility.nextOrderOpensOn,
+  );
   const nextOrderOpensOn = request.nextOrderOpensOn ?? calculatedDate;
   if (nextOrderOpensOn !== calculatedDate) {
     assertOpenDateNotPast(nextOrderOpensOn, nowMs);
@@ -87,6 +109,10 @@ async function advanceOpenDate(
       note: request.dateReason,
     });
   }
-  writeEligibility(firestore, transaction, { ...eligibility, nextOrderOpensOn, lastApprovedOrderId: order.id });
+  writeEligibility(firestore, transaction, {
+    ...eligibility,
+    nextOrderOpensOn,
+    lastApprovedOrderId: order.id,
+  });
   return nextOrderOpensOn;
 }

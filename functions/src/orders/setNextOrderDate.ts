@@ -3,7 +3,12 @@ import type { Eligibility } from '@sorrel/domain';
 import { appendAuditEvent, toStaffActor } from '../core/auditLog';
 import { getAccounts } from '../core/collections';
 import type { StaffContext } from '../core/endpoint';
-import { assertOpenDateNotPast, describeOpenDate, readEligibility, writeEligibility } from './eligibility';
+import {
+  assertOpenDateNotPast,
+  describeOpenDate,
+  readEligibility,
+  writeEligibility,
+} from './eligibility';
 
 interface NextOrderDateRequest {
   userId: string;
@@ -21,9 +26,16 @@ export async function setNextOrderDate(
     const snapshot = await transaction.get(getAccounts(firestore).doc(userId));
     const account = snapshot.data();
     if (account?.status !== 'active') {
-      throw new CallableError('not_found', `no active account has userId ${userId}`);
+      throw new CallableError(
+        'not_found',
+        `no active account has userId ${userId}`,
+      );
     }
-    const currentEligibility = await readEligibility(firestore, transaction, userId);
+    const currentEligibility = await readEligibility(
+      firestore,
+      transaction,
+      userId,
+    );
     if (currentEligibility.nextOrderOpensOn === nextOrderOpensOn) {
       return currentEligibility;
     }

@@ -1,4 +1,8 @@
-import { CallableError, CARRIER_LABELS, isKnownTrackingFormat } from '@sorrel/domain';
+import {
+  CallableError,
+  CARRIER_LABELS,
+  isKnownTrackingFormat,
+} from '@sorrel/domain';
 import type { Order, TrackingRequest } from '@sorrel/domain';
 import { toStaffActor } from '../core/auditLog';
 import type { Actor } from '../core/auditLog';
@@ -7,7 +11,10 @@ import type { ServerDependencies } from '../dependencies';
 import { requireNextStatus } from './orderGuards';
 import { updateOrder } from './updateOrder';
 
-export function dispatchOrder(context: StaffContext, request: TrackingRequest): Promise<Order> {
+export function dispatchOrder(
+  context: StaffContext,
+  request: TrackingRequest,
+): Promise<Order> {
   const { orderId, carrier, trackingNumber } = request;
   const actor = toStaffActor(context.staffMember);
   return updateOrder(context, actor, orderId, order => {
@@ -19,18 +26,29 @@ export function dispatchOrder(context: StaffContext, request: TrackingRequest): 
     return {
       action: 'order_dispatched',
       detail: describeTracking(request),
-      fields: { status, carrier, trackingNumber, dispatchedAt: context.clock.getNowMs() },
+      fields: {
+        status,
+        carrier,
+        trackingNumber,
+        dispatchedAt: context.clock.getNowMs(),
+      },
     };
   });
 }
 
-export function correctTracking(context: StaffContext, request: TrackingRequest): Promise<Order> {
+export function correctTracking(
+  context: StaffContext,
+  request: TrackingRequest,
+): Promise<Order> {
   const { orderId, carrier, trackingNumber } = request;
   const actor = toStaffActor(context.staffMember);
   return updateOrder(context, actor, orderId, order => {
     // Also true of an anonymized order, which must not regain a tracking number.
     if (order.trackingNumber === null) {
-      throw new CallableError('invalid_transition', `order ${orderId} has no trackingNumber to correct`);
+      throw new CallableError(
+        'invalid_transition',
+        `order ${orderId} has no trackingNumber to correct`,
+      );
     }
     if (hasSameTracking(order, request)) {
       return null;
@@ -55,16 +73,26 @@ export function markOrderDelivered(
     }
     return {
       action: 'order_delivered',
-      fields: { status: requireNextStatus(order, 'deliver'), deliveredAt: dependencies.clock.getNowMs() },
+      fields: {
+        status: requireNextStatus(order, 'deliver'),
+        deliveredAt: dependencies.clock.getNowMs(),
+      },
     };
   });
 }
 
 function hasSameTracking(order: Order, request: TrackingRequest): boolean {
-  return order.carrier === request.carrier && order.trackingNumber === request.trackingNumber;
+  return (
+    order.carrier === request.carrier &&
+    order.trackingNumber === request.trackingNumber
+  );
 }
 
-function assertTrackingFormatAccepted({ carrier, trackingNumber, isFormatConfirmed }: TrackingRequest): void {
+function assertTrackingFormatAccepted({
+  carrier,
+  trackingNumber,
+  isFormatConfirmed,
+}: TrackingRequest): void {
   if (!isFormatConfirmed && !isKnownTrackingFormat(carrier, trackingNumber)) {
     throw new CallableError(
       'tracking_format_unknown',
@@ -74,6 +102,9 @@ function assertTrackingFormatAccepted({ carrier, trackingNumber, isFormatConfirm
   }
 }
 
-function describeTracking({ carrier, trackingNumber }: TrackingRequest): string {
+function describeTracking({
+  carrier,
+  trackingNumber,
+}: TrackingRequest): string {
   return `${CARRIER_LABELS[carrier]} ${trackingNumber}`;
 }

@@ -7,7 +7,10 @@ import { notifyPatient } from '../push/notifyPatient';
 import { getAuditSubject, getOrders } from './orderCollection';
 import { requireOrder } from './orderGuards';
 
-export interface OrderChange extends Pick<AuditEntry, 'action' | 'detail' | 'note'> {
+export interface OrderChange extends Pick<
+  AuditEntry,
+  'action' | 'detail' | 'note'
+> {
   fields: Partial<Order>;
 }
 
@@ -40,19 +43,25 @@ export async function updateOrder(
 ): Promise<Order> {
   const { firestore } = dependencies;
   const reference = getOrders(firestore).doc(orderId);
-  const { order, pushType } = await firestore.runTransaction(async transaction => {
-    const snapshot = await transaction.get(reference);
-    const currentOrder = requireOrder(snapshot.data(), orderId);
-    const change = await planChange(currentOrder, transaction);
-    if (change === null) {
-      return { order: currentOrder };
-    }
-    const { fields, ...entry } = change;
-    const nextOrder = { ...currentOrder, ...fields };
-    transaction.update(reference, fields);
-    appendAuditEvent(dependencies, transaction, { ...entry, ...getAuditSubject(nextOrder), actor });
-    return { order: nextOrder, pushType: PUSH_TYPES_BY_ACTION[entry.action] };
-  });
+  const { order, pushType } = await firestore.runTransaction(
+    async transaction => {
+      const snapshot = await transaction.get(reference);
+      const currentOrder = requireOrder(snapshot.data(), orderId);
+      const change = await planChange(currentOrder, transaction);
+      if (change === null) {
+        return { order: currentOrder };
+      }
+      const { fields, ...entry } = change;
+      const nextOrder = { ...currentOrder, ...fields };
+      transaction.update(reference, fields);
+      appendAuditEvent(dependencies, transaction, {
+        ...entry,
+        ...getAuditSubject(nextOrder),
+        actor,
+      });
+      return { order: nextOrder, pushType: PUSH_TYPES_BY_ACTION[entry.action] };
+    },
+  );
   if (pushType !== undefined && order.userId !== null) {
     await notifyPatient(dependencies, order.userId, pushType);
   }

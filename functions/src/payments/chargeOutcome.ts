@@ -9,7 +9,10 @@ import { logGatewayError } from './logGatewayError';
 import { CHARGE_EXPIRY_MS } from './paymentGateway';
 import type { ChargeResult } from './paymentGateway';
 
-export const NO_OPEN_CHARGE = { chargeIdempotencyKey: null, chargeRequestedAt: null };
+export const NO_OPEN_CHARGE = {
+  chargeIdempotencyKey: null,
+  chargeRequestedAt: null,
+};
 
 /** Stores result, unless another request already settled idempotencyKey. */
 export async function recordChargeResult(
@@ -19,7 +22,10 @@ export async function recordChargeResult(
   result: ChargeResult,
 ): Promise<Order> {
   return updateOrder(dependencies, SYSTEM_ACTOR, orderId, order => {
-    if (order.chargeIdempotencyKey !== idempotencyKey || result.status === 'pending') {
+    if (
+      order.chargeIdempotencyKey !== idempotencyKey ||
+      result.status === 'pending'
+    ) {
       return null;
     }
     if (result.status === 'declined') {
@@ -28,7 +34,11 @@ export async function recordChargeResult(
         fields: { ...NO_OPEN_CHARGE, paymentStatus: 'declined' },
       };
     }
-    return planPaidOrder(order, result.paymentId, dependencies.clock.getNowMs());
+    return planPaidOrder(
+      order,
+      result.paymentId,
+      dependencies.clock.getNowMs(),
+    );
   });
 }
 
@@ -39,7 +49,11 @@ export async function resolveOpenCharge(
 ): Promise<Order> {
   const { paymentGateway, clock } = dependencies;
   const { chargeIdempotencyKey, chargeRequestedAt } = order;
-  if (paymentGateway === null || chargeIdempotencyKey === null || chargeRequestedAt === null) {
+  if (
+    paymentGateway === null ||
+    chargeIdempotencyKey === null ||
+    chargeRequestedAt === null
+  ) {
     return order;
   }
   // Read before the lookup: only a lookup made after the expiry is conclusive.
@@ -52,12 +66,23 @@ export async function resolveOpenCharge(
     return order;
   }
   if (result !== null) {
-    return recordChargeResult(dependencies, order.id, chargeIdempotencyKey, result);
+    return recordChargeResult(
+      dependencies,
+      order.id,
+      chargeIdempotencyKey,
+      result,
+    );
   }
-  return isExpired ? expireCharge(dependencies, order.id, chargeRequestedAt) : order;
+  return isExpired
+    ? expireCharge(dependencies, order.id, chargeRequestedAt)
+    : order;
 }
 
-function planPaidOrder(order: Order, paymentId: string, nowMs: number): OrderChange {
+function planPaidOrder(
+  order: Order,
+  paymentId: string,
+  nowMs: number,
+): OrderChange {
   // Account deletion cancels an order without waiting for its pending charge.
   const statuses: Partial<Order> =
     order.status === 'cancelled'
@@ -77,7 +102,10 @@ function expireCharge(
   chargeRequestedAt: number,
 ): Promise<Order> {
   return updateOrder(dependencies, SYSTEM_ACTOR, orderId, order => {
-    if (order.paymentStatus !== 'pending' || order.chargeRequestedAt !== chargeRequestedAt) {
+    if (
+      order.paymentStatus !== 'pending' ||
+      order.chargeRequestedAt !== chargeRequestedAt
+    ) {
       return null;
     }
     const chargeFields = order.status === 'cancelled' ? NO_OPEN_CHARGE : {};

@@ -1,12 +1,18 @@
 import * as logger from 'firebase-functions/logger';
 import type { PaymentGateway } from './paymentGateway';
 
-/** Omits the error's message, which can contain a customer's details. */
+/** Logs carry only this, because a message can contain a customer's details. */
+export function getErrorName(error: unknown): string {
+  return error instanceof Error ? error.name : typeof error;
+}
+
 export function logGatewayError(
   method: keyof PaymentGateway,
-  orderId: string,
+  orderId: string | null,
   error: unknown,
 ): void {
-  const errorName = error instanceof Error ? error.name : typeof error;
-  logger.warn(`PaymentGateway.${method} failed`, { orderId, errorName });
+  logger.warn(`PaymentGateway.${method} failed`, {
+    orderId,
+    errorName: getErrorName(error),
+  });
 }

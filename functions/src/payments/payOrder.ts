@@ -5,30 +5,53 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { PATIENT_ACTOR } from '../core/auditLog';
 import type { PatientContext } from '../core/endpoint';
 import { assertReorderAllowed, readEligibility } from '../orders/eligibility';
-import { assertOrderOwner, readOwnOrder, requireNextStatus } from '../orders/orderGuards';
+import {
+  assertOrderOwner,
+  readOwnOrder,
+  requireNextStatus,
+} from '../orders/orderGuards';
 import { priceItems } from '../orders/priceItems';
 import { updateOrder } from '../orders/updateOrder';
 import type { OrderChange } from '../orders/updateOrder';
 import { recordChargeResult, resolveOpenCharge } from './chargeOutcome';
 import { logGatewayError } from './logGatewayError';
 import type { ChargeResult, PaymentGateway } from './paymentGateway';
-
+import { findSavedCards } from './savedCards';
 
 /**
  * Stores an idempotency key, charges with it, then stores the outcome. An
  * interruption leaves the payment pending until resolveOpenCharge settles it.
  */
-export async function payOrder(context: PatientContext, request: PayOrderRequest): Promise<Order> {
-  const storedOrder = await readOwnOrder(context, request.orderId);
+export async function payOrder(
+  context: PatientContext,
+  request: PayOrderRequest,
+): Promise<Order> {
+  const storedOrder = await resolveOpenCharge(
+    context,
+    await readOwnOrder(context, request.orderId),
+  );
+  // Precedes the card check, whose refusals tell the patient that nothing was charged.
+  if (isPaidOrPending(storedOrder)) {
+    return storedOrder;
+  }
   const gateway = await requireGatewayWithCard(context, request.cardId);
-  await resolveOpenCharge(context, storedOrder);
 
   let isChargeStarted = false;
-  const order = await updateOrder(context, PATIENT_ACTOR, request.orderId, async (currentOrder, transaction) => {
-    const change = await planCharge(context, transaction, currentOrder, request);
-    isChargeStarted = change !== null;
-    return change;
-  });
+  const order = await updateOrder(
+    context,
+    PATIENT_ACTOR,
+    request.orderId,
+    async (currentOrder, transaction) => {
+      const change = await planCharge(
+        context,
+        transaction,
+        currentOrder,
+        request,
+      );
+      isChargeStarted = change !== null;
+      return change;
+    },
+  );
   const idempotencyKey = order.chargeIdempotencyKey;
   if (!isChargeStarted || idempotencyKey === null) {
     return order;
@@ -49,16 +72,28 @@ export async function payOrder(context: PatientContext, request: PayOrderRequest
   return recordChargeResult(context, order.id, idempotencyKey, result);
 }
 
+function isPaidOrPending(order: Order): boolean {
+  return order.paidAt !== null || order.paymentStatus === 'pending';
+}
+
 async function requireGatewayWithCard(
-  { paymentGateway, account }: PatientContext,
+  context: PatientContext,
   cardId: string,
 ): Promise<PaymentGateway> {
-  if (paymentGateway === null) {
-    throw new CallableError('payments_unavailable', 'paymentGateway is null');
+  const { paymentGateway } = context;
+  const cards = await findSavedCards(context);
+  if (paymentGateway === null || cards === null) {
+    throw new CallableError(
+      'payments_unavailable',
+      'paymentGateway is null or unreachable',
+    );
   }
-  const cards = await paymentGateway.listCards(account.gatewayCustomerId);
   if (!cards.some(card => card.id === cardId)) {
-    throw new CallableError('card_not_found', 'cardId is not a saved card of the caller', 'cardId');
+    throw new CallableError(
+      'card_not_found',
+      'cardId is not a saved card of the caller',
+      'cardId',
+    );
   }
   return paymentGateway;
 }
@@ -68,22 +103,41 @@ async function planCharge(
   { firestore, clock, account }: PatientContext,
   transaction: Transaction,
   order: Order,
-  { expectedTotalPence }: PayOrderRequest,
+  { expectedTotalPence, expectedConfirmedAt }: PayOrderRequest,
 ): Promise<OrderChange | null> {
   assertOrderOwner(order, account.userId);
-  if (order.paidAt !== null || order.paymentStatus === 'pending') {
+  if (isPaidOrPending(order)) {
     return null;
   }
   requireNextStatus(order, 'pay');
+  // A delayed createOrder, or one from another phone, can replace the details.
+  if (order.confirmedAt !== expectedConfirmedAt) {
+    throw new CallableError(
+      'order_changed',
+      `confirmedAt is ${order.confirmedAt}, expectedConfirmedAt is ${expectedConfirmedAt}`,
+    );
+  }
   const nowMs = clock.getNowMs();
   if (order.kind === 'treatment') {
-    const eligibility = await readEligibility(firestore, transaction, account.userId);
+    const eligibility = await readEligibility(
+      firestore,
+      transaction,
+      account.userId,
+    );
     assertReorderAllowed(eligibility, order, nowMs);
     if (isCheckInExpired(order, nowMs)) {
-      throw new CallableError('check_in_expired', 'checkIn must be confirmed again with createOrder');
+      throw new CallableError(
+        'check_in_expired',
+        'checkIn must be confirmed again with createOrder',
+      );
     }
   }
-  const pricing = await priceItems(firestore, transaction, order.kind, order.items);
+  const pricing = await priceItems(
+    firestore,
+    transaction,
+    order.kind,
+    order.items,
+  );
   if (pricing.totalPence !== expectedTotalPence) {
     throw new CallableError(
       'price_changed',

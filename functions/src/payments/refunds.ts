@@ -9,7 +9,9 @@ import { updateOrder } from '../orders/updateOrder';
 import { logGatewayError } from './logGatewayError';
 
 export function isRefundDue({ paymentStatus }: Order): boolean {
-  return paymentStatus === 'refund_pending' || paymentStatus === 'refund_failed';
+  return (
+    paymentStatus === 'refund_pending' || paymentStatus === 'refund_failed'
+  );
 }
 
 /** Refunds the order if a refund is due. A gateway failure is stored, not thrown. */
@@ -31,12 +33,16 @@ export async function sendDueRefund(
           paymentStatus: 'refunded',
           refundedAt: dependencies.clock.getNowMs(),
           // paymentId would link an anonymized order to the gateway's customer.
-          paymentId: currentOrder.userId === null ? null : currentOrder.paymentId,
+          paymentId:
+            currentOrder.userId === null ? null : currentOrder.paymentId,
         },
       };
     }
     if (currentOrder.paymentStatus === 'refund_pending') {
-      return { action: 'refund_failed', fields: { paymentStatus: 'refund_failed' } };
+      return {
+        action: 'refund_failed',
+        fields: { paymentStatus: 'refund_failed' },
+      };
     }
     return null;
   });

@@ -23,7 +23,11 @@ export function decodeProductImage(imageBase64: string): MediaFile {
   const header = bytes.toString('hex', 0, HEADER_BYTE_COUNT);
   const format = IMAGE_FORMATS.find(({ signature }) => signature.test(header));
   if (format === undefined) {
-    throw new CallableError('image_type_unsupported', 'image must be PNG, JPEG or WebP', 'imageBase64');
+    throw new CallableError(
+      'image_type_unsupported',
+      'image must be PNG, JPEG or WebP',
+      'imageBase64',
+    );
   }
   return { contentType: format.contentType, bytes };
 }

@@ -1,4 +1,8 @@
-import { documentIdSchema, saveProductCallable, STAFF_ROLES } from '@sorrel/domain';
+import {
+  documentIdSchema,
+  saveProductCallable,
+  STAFF_ROLES,
+} from '@sorrel/domain';
 import { onRequest } from 'firebase-functions/https';
 import type { HttpsFunction } from 'firebase-functions/https';
 import { defineStaffEndpoint } from '../core/endpoint';
@@ -7,7 +11,9 @@ import type { MediaStore } from '../media/mediaStore';
 import { saveProduct } from './saveProduct';
 
 export const productsModule: FunctionModule = {
-  endpoints: [defineStaffEndpoint(saveProductCallable, STAFF_ROLES, saveProduct)],
+  endpoints: [
+    defineStaffEndpoint(saveProductCallable, STAFF_ROLES, saveProduct),
+  ],
   createTriggers: ({ mediaStore }) => ({
     getProductImage: createProductImageFunction(mediaStore),
   }),
@@ -17,7 +23,9 @@ export const productsModule: FunctionModule = {
 function createProductImageFunction(mediaStore: MediaStore): HttpsFunction {
   return onRequest(async (request, response) => {
     const { id } = request.query;
-    const file = documentIdSchema.isValidSync(id) ? await mediaStore.get(id) : null;
+    const file = documentIdSchema.isValidSync(id)
+      ? await mediaStore.get(id)
+      : null;
     if (file === null) {
       response.sendStatus(404);
       return;

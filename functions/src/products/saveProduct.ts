@@ -1,6 +1,10 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { CallableError, formatPrice, TREATMENT_SUPPLY_DAYS } from '@sorrel/domain';
+import {
+  CallableError,
+  formatPrice,
+  TREATMENT_SUPPLY_DAYS,
+} from '@sorrel/domain';
 import type { Product, ProductInput } from '@sorrel/domain';
 import { appendAuditEvent, toStaffActor } from '../core/auditLog';
 import type { StaffContext } from '../core/endpoint';
@@ -18,7 +22,8 @@ export async function saveProduct(
   { isNew, imageBase64, ...input }: SaveProductRequest,
 ): Promise<Product> {
   const { firestore, mediaStore, staffMember } = context;
-  const image = imageBase64 === null ? null : prepareImage(input.sku, imageBase64);
+  const image =
+    imageBase64 === null ? null : prepareImage(input.sku, imageBase64);
   const reference = getProducts(firestore).doc(input.sku);
 
   const saved = await firestore.runTransaction(async transaction => {
@@ -45,29 +50,50 @@ export async function saveProduct(
     return { product, previousImageId };
   });
 
-  if (saved.previousImageId !== null && saved.previousImageId !== saved.product.imageId) {
+  if (
+    saved.previousImageId !== null &&
+    saved.previousImageId !== saved.product.imageId
+  ) {
     await mediaStore.remove(saved.previousImageId);
   }
   return saved.product;
 }
 
 /** The id covers sku, so removing one product's image never affects another's. */
-function prepareImage(sku: string, imageBase64: string): { id: string; file: MediaFile } {
+function prepareImage(
+  sku: string,
+  imageBase64: string,
+): { id: string; file: MediaFile } {
   const file = decodeProductImage(imageBase64);
   const id = createHash('sha256').update(sku).update(file.bytes).digest('hex');
   return { id, file };
 }
 
-function assertProductSavable(product: Product, currentProduct: Product | undefined, isNew: boolean): void {
+function assertProductSavable(
+  product: Product,
+  currentProduct: Product | undefined,
+  isNew: boolean,
+): void {
   if (isNew && currentProduct !== undefined) {
-    throw new CallableError('sku_taken', `product ${product.sku} already exists`, 'sku');
+    throw new CallableError(
+      'sku_taken',
+      `product ${product.sku} already exists`,
+      'sku',
+    );
   }
   if (!isNew && currentProduct === undefined) {
-    throw new CallableError('not_found', `product ${product.sku} does not exist`);
+    throw new CallableError(
+      'not_found',
+      `product ${product.sku} does not exist`,
+    );
   }
   // Changing a treatment to a supplement would sell it without a check-in.
   if (!isNew && currentProduct?.kind !== product.kind) {
-    throw new CallableError('invalid_input', 'A product’s kind can’t be changed', 'kind');
+    throw new CallableError(
+      'invalid_input',
+      'A product’s kind can’t be changed',
+      'kind',
+    );
   }
 }
 

@@ -35,6 +35,10 @@ const FAILURE_TEXTS: Partial<Record<PaymentFailure, FailureText>> = {
     title: 'The price has changed',
     message: "You haven't been charged. Check the new total before you pay.",
   },
+  order_changed: {
+    title: 'This order has just changed',
+    message: "You haven't been charged. Check the details, then pay again.",
+  },
   out_of_stock: {
     title: 'Something has just sold out',
     message: "You haven't been charged.",

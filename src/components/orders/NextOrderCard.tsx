@@ -2,6 +2,8 @@ import { countDaysBetween, formatLongDate, getUkDate } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
+import { useStore } from 'zustand';
+import { useOrderStores } from '../../context/OrdersContext';
 import { useStartCheckout } from '../../hooks/checkout/useStartCheckout';
 import { useReorderStatus } from '../../hooks/orders/useReorderStatus';
 import { useNowMs } from '../../hooks/useNowMs';
@@ -16,6 +18,12 @@ import { OrderOpensReminder } from './OrderOpensReminder';
 export function NextOrderCard(): ReactNode {
   const { opensOn, restriction, unpaidOrder, canReorder } = useReorderStatus();
   const { startCheckout, resumeCheckout } = useStartCheckout();
+  const { draftStore } = useOrderStores();
+  const hasSavedCheckIn = useStore(
+    draftStore.store,
+    draft => draft.checkIn !== null,
+  );
+  const isStarted = unpaidOrder !== null || hasSavedCheckIn;
   const ukToday = getUkDate(useNowMs());
   const futureOpenDate = restriction?.reason === 'not_open' ? opensOn : null;
 
@@ -29,16 +37,16 @@ export function NextOrderCard(): ReactNode {
     if (!canReorder) {
       return 'After this one';
     }
-    return unpaidOrder === null ? 'Ready when you are' : 'Already started';
+    return isStarted ? 'Already started' : 'Ready when you are';
   }
 
   function getExplanation(): string {
     if (!canReorder) {
       return restriction?.message ?? "We're confirming your payment.";
     }
-    return unpaidOrder === null
-      ? 'It takes about two minutes.'
-      : 'Pick up where you left off.';
+    return isStarted
+      ? 'Pick up where you left off.'
+      : 'It takes about two minutes.';
   }
 
   function startReorder(): void {

@@ -1,5 +1,6 @@
 import {
   formatLocalDateTime,
+  hasMissedReviewDeadline,
   listOrderStages,
   type Order,
   type OrderStage,
@@ -8,6 +9,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../helpers/createThemedStyles';
+import { useClockValue } from '../../hooks/useClockValue';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { Row } from '../Row';
@@ -19,20 +21,24 @@ const PROGRESS_LABELS: Record<OrderStage['progress'], string> = {
   upcoming: 'to come',
 };
 
-function formatStageTime({ status, timestampMs }: OrderStage): string {
+function formatStageTime(
+  { status, timestampMs }: OrderStage,
+  isLate: boolean,
+): string {
   if (status === 'in_review') {
-    return 'Within 24 hours';
+    return isLate ? '' : 'Within 24 hours';
   }
   return timestampMs === null ? '' : formatLocalDateTime(timestampMs);
 }
 
 export function OrderTimeline({ order }: { order: Order }): ReactNode {
   const styles = useStyles();
+  const isLate = useClockValue(nowMs => hasMissedReviewDeadline(order, nowMs));
   const stages = listOrderStages(order);
   return (
     <View role="list">
       {stages.map((stage, index) => {
-        const timeText = formatStageTime(stage);
+        const timeText = formatStageTime(stage, isLate);
         const isReached = stage.progress !== 'upcoming';
         return (
           <Row

@@ -18,7 +18,7 @@ export function useAddresses(): SavedAddresses {
   const isOnline = useIsOnline();
   const { orders } = useOrderOverview();
   const { draftStore } = useOrderStores();
-  const selectedId = useStore(draftStore, draft => draft.addressId);
+  const selectedId = useStore(draftStore.store, draft => draft.addressId);
   return {
     addresses,
     isLoading: isLoading || (isOnline && !hasPulled && addresses.length === 0),
@@ -27,6 +27,6 @@ export function useAddresses(): SavedAddresses {
       addresses.find(({ id }) => id === orders[0]?.addressId) ??
       addresses[0] ??
       null,
-    selectAddress: addressId => draftStore.setState({ addressId }),
+    selectAddress: addressId => draftStore.updateDraft({ addressId }),
   };
 }

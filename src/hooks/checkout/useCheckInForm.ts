@@ -1,6 +1,7 @@
 import {
   createWeightInput,
   EMPTY_CHECK_IN_DRAFT,
+  findLastPaidTreatmentId,
   listMissingCheckoutFields,
   validateWeightInput,
   type CheckInDraft,
@@ -9,6 +10,8 @@ import {
 } from '@sorrel/domain';
 import { useStore } from 'zustand';
 import { useOrderStores } from '../../context/OrdersContext';
+import { useServices } from '../../context/ServicesContext';
+import { useOrderOverview } from '../orders/useOrderOverview';
 import { useReorderStatus } from '../orders/useReorderStatus';
 import { useProfile } from '../sync/useProfile';
 
@@ -20,38 +23,57 @@ interface CheckInForm {
   invalidFields: MissingCheckoutField[];
   updateCheckIn: (changes: Partial<CheckInDraft>) => void;
   updateWeight: (weightInput: WeightInput) => void;
+  /** Saves the displayed answers. Only saved answers can be paid for. */
+  confirmCheckIn: () => void;
 }
 
 export function useCheckInForm(): CheckInForm {
+  const { clock } = useServices();
   const { draftStore } = useOrderStores();
-  const draft = useStore(draftStore);
+  const savedCheckIn = useStore(draftStore.store, draft => draft.checkIn);
   const { profile } = useProfile();
+  const { orders } = useOrderOverview();
   const { unpaidOrder } = useReorderStatus();
   const initialCheckIn = unpaidOrder?.checkIn ?? EMPTY_CHECK_IN_DRAFT;
-  const checkIn = draft.checkIn ?? initialCheckIn;
+  const checkIn = savedCheckIn?.answers ?? initialCheckIn;
+  const typedWeight =
+    savedCheckIn?.weightInput?.unit === profile.weightUnit
+      ? savedCheckIn.weightInput
+      : null;
 
-  function updateCheckIn(changes: Partial<CheckInDraft>): void {
-    draftStore.setState(current => ({
-      checkIn: { ...(current.checkIn ?? initialCheckIn), ...changes },
-    }));
+  function saveCheckIn(
+    changes: Partial<CheckInDraft>,
+    weightInput?: WeightInput,
+  ): void {
+    // Read from the store, because two changes can precede the next render.
+    const current = draftStore.store.getState().checkIn;
+    draftStore.updateDraft({
+      checkIn: {
+        answers: { ...(current?.answers ?? initialCheckIn), ...changes },
+        weightInput: weightInput ?? current?.weightInput ?? null,
+        savedAt: clock.getNowMs(),
+        lastPaidTreatmentId: findLastPaidTreatmentId(orders),
+      },
+    });
   }
 
   function updateWeight(weightInput: WeightInput): void {
     const weight = validateWeightInput(weightInput);
-    draftStore.setState({ weightInput });
-    updateCheckIn({ weightKg: weight.isValid ? weight.weightKg : null });
+    saveCheckIn(
+      { weightKg: weight.isValid ? weight.weightKg : null },
+      weightInput,
+    );
   }
 
   return {
     checkIn,
     weightInput:
-      draft.weightInput?.unit === profile.weightUnit
-        ? draft.weightInput
-        : createWeightInput(checkIn.weightKg, profile.weightUnit),
+      typedWeight ?? createWeightInput(checkIn.weightKg, profile.weightUnit),
     isResumed: unpaidOrder !== null,
-    invalidFields: listInvalidFields(checkIn, draft.weightInput),
-    updateCheckIn,
+    invalidFields: listInvalidFields(checkIn, typedWeight),
+    updateCheckIn: saveCheckIn,
     updateWeight,
+    confirmCheckIn: () => saveCheckIn({}),
   };
 }
 

@@ -1,20 +1,23 @@
-import type { Order } from '@sorrel/domain';
+import { isSavedCheckInStale, type Order } from '@sorrel/domain';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useOrderStores } from '../../context/OrdersContext';
 import { logFailure } from '../../helpers/logFailure';
+import { useClockValue } from '../useClockValue';
 
 /**
- * Clears the basket and the check-in once their order is paid. It follows the
- * orders because a payment can succeed after checkout or the app has closed.
+ * Clears the basket and the check-in once their order is paid, and a check-in
+ * that has expired. It follows the orders because a payment can succeed after
+ * checkout or the app has closed.
  */
 export function useCheckoutCleanup(orders: Order[]): void {
   const { basketStore, draftStore } = useOrderStores();
   const basketOrderId = useStore(basketStore.store, basket => basket.orderId);
   const basketOrder = orders.find(({ id }) => id === basketOrderId);
-  const lastPaidTreatmentId = orders.find(
-    ({ kind, paidAt }) => kind === 'treatment' && paidAt !== null,
-  )?.id;
+  const checkIn = useStore(draftStore.store, draft => draft.checkIn);
+  const isCheckInStale = useClockValue(
+    nowMs => checkIn !== null && isSavedCheckInStale(checkIn, orders, nowMs),
+  );
 
   useEffect(() => {
     if (basketOrder && basketOrder.status !== 'awaiting_payment') {
@@ -25,8 +28,8 @@ export function useCheckoutCleanup(orders: Order[]): void {
   }, [basketStore, basketOrder]);
 
   useEffect(() => {
-    if (lastPaidTreatmentId !== undefined) {
-      draftStore.setState({ checkIn: null, weightInput: null });
+    if (isCheckInStale) {
+      draftStore.updateDraft({ checkIn: null });
     }
-  }, [draftStore, lastPaidTreatmentId]);
+  }, [draftStore, isCheckInStale]);
 }

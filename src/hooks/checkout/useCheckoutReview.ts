@@ -1,6 +1,8 @@
 import {
+  EMPTY_CHECK_IN_DRAFT,
   listMissingCheckoutFields,
   type Address,
+  type CheckInDraft,
   type MissingCheckoutField,
   type OrderKind,
   type SavedCard,
@@ -8,11 +10,11 @@ import {
 import { useStore } from 'zustand';
 import { useOrderStores } from '../../context/OrdersContext';
 import { useAddresses } from '../addresses/useAddresses';
-import { useCheckInForm } from './useCheckInForm';
 import type { CheckoutQuote } from './useCheckoutQuote';
 import type { PaymentInput } from './usePayment';
 
 export interface CheckoutReview {
+  savedAnswers: CheckInDraft | null;
   address: Address | null;
   card: SavedCard | null;
   selectCard: (cardId: string) => void;
@@ -27,10 +29,14 @@ export function useCheckoutReview(
   quote: CheckoutQuote | null,
 ): CheckoutReview {
   const { draftStore } = useOrderStores();
-  const selectedCardId = useStore(draftStore, draft => draft.cardId);
+  const selectedCardId = useStore(draftStore.store, draft => draft.cardId);
   const { selectedAddress: address, isLoading } = useAddresses();
-  const checkInForm = useCheckInForm();
-  const checkIn = kind === 'treatment' ? checkInForm.checkIn : null;
+  const savedAnswers = useStore(
+    draftStore.store,
+    draft => draft.checkIn?.answers ?? null,
+  );
+  const checkIn =
+    kind === 'treatment' ? (savedAnswers ?? EMPTY_CHECK_IN_DRAFT) : null;
   const card =
     quote?.cards.find(({ id }) => id === selectedCardId) ??
     quote?.cards[0] ??
@@ -59,9 +65,10 @@ export function useCheckoutReview(
   }
 
   return {
+    savedAnswers,
     address,
     card,
-    selectCard: cardId => draftStore.setState({ cardId }),
+    selectCard: cardId => draftStore.updateDraft({ cardId }),
     missingFields: isLoading ? [] : missingFields,
     paymentInput: buildPaymentInput(),
   };

@@ -18,6 +18,9 @@ import { useOrderOverview } from '../orders/useOrderOverview';
 import { useSingleFlight } from '../useSingleFlight';
 import type { Checkout } from './useStartCheckout';
 
+/** The patient cannot leave the payment step during a call, and a retry is safe. */
+const CALL_OPTIONS = { timeoutMs: 30_000 };
+
 export interface PaymentInput {
   checkIn: CheckInDraft | null;
   address: Address;
@@ -56,23 +59,34 @@ export function usePayment(
       expectedTotalPence,
     }: PaymentInput) {
       const { line1, line2, town, postcode } = address;
-      const { id } = await callFunction(firebase, createOrderCallable, {
-        orderId,
-        kind: checkout.kind,
-        items:
-          checkout.kind === 'treatment'
-            ? []
-            : checkout.items.map(({ sku, qty }) => ({ sku, qty })),
-        checkIn: checkIn && checkInInputSchema.validateSync(checkIn),
-        addressId: address.id,
-        address: { line1, line2, town, postcode },
-      });
+      const { id, confirmedAt } = await callFunction(
+        firebase,
+        createOrderCallable,
+        {
+          orderId,
+          kind: checkout.kind,
+          items:
+            checkout.kind === 'treatment'
+              ? []
+              : checkout.items.map(({ sku, qty }) => ({ sku, qty })),
+          checkIn: checkIn && checkInInputSchema.validateSync(checkIn),
+          addressId: address.id,
+          address: { line1, line2, town, postcode },
+        },
+        CALL_OPTIONS,
+      );
       setOrderId(id);
-      return callFunction(firebase, payOrderCallable, {
-        orderId: id,
-        cardId,
-        expectedTotalPence,
-      });
+      return callFunction(
+        firebase,
+        payOrderCallable,
+        {
+          orderId: id,
+          cardId,
+          expectedTotalPence,
+          expectedConfirmedAt: confirmedAt,
+        },
+        CALL_OPTIONS,
+      );
     },
     onSuccess: response => orderFeed.applyResponse(response),
     onError() {

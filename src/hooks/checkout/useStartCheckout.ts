@@ -29,7 +29,9 @@ export function useStartCheckout(): CheckoutLauncher {
   }
 
   function resumeCheckout({ id, kind, items, addressId }: Order): void {
-    draftStore.setState(draft => ({ addressId: draft.addressId ?? addressId }));
+    if (draftStore.store.getState().addressId === null) {
+      draftStore.updateDraft({ addressId });
+    }
     startCheckout({ orderId: id, kind, items });
   }
 

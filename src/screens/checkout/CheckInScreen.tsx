@@ -31,6 +31,7 @@ export function CheckInScreen({
     invalidFields,
     updateCheckIn,
     updateWeight,
+    confirmCheckIn,
   } = useCheckInForm();
   const { scrollViewRef, recordLayout, scrollToField } =
     useFieldScroll(focusedField);
@@ -45,6 +46,7 @@ export function CheckInScreen({
   }
 
   function leaveStep(): void {
+    confirmCheckIn();
     if (isEditing) {
       navigation.goBack();
     } else {
@@ -90,7 +92,7 @@ export function CheckInScreen({
         </>
       }
     >
-      {isResumed && !isEditing && (
+      {isResumed && (
         <Banner
           tone="warning"
           icon="history"

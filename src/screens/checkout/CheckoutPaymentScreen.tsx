@@ -1,4 +1,8 @@
-import { formatPrice, type MissingCheckoutField } from '@sorrel/domain';
+import {
+  formatPrice,
+  hasUnappliedChanges,
+  type MissingCheckoutField,
+} from '@sorrel/domain';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -14,10 +18,10 @@ import { IconNote } from '../../components/orders/IconNote';
 import { LoadFailureCard } from '../../components/orders/LoadFailureCard';
 import { OrderTotalCard } from '../../components/orders/OrderTotalCard';
 import { useServices } from '../../context/ServicesContext';
+import { useCheckoutExit } from '../../hooks/checkout/useCheckoutExit';
 import { useCheckoutQuote } from '../../hooks/checkout/useCheckoutQuote';
 import { useCheckoutReview } from '../../hooks/checkout/useCheckoutReview';
 import { usePayment } from '../../hooks/checkout/usePayment';
-import { useOpenOrdersTab } from '../../hooks/orders/useOpenOrdersTab';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RootScreenProps } from '../../navigation/routes';
 
@@ -28,22 +32,23 @@ export function CheckoutPaymentScreen({
   const { checkout } = route.params;
   const { haptics } = useServices();
   const isOnline = useIsOnline();
-  const openOrdersTab = useOpenOrdersTab();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { quote, hasFailed, refreshQuote } = useCheckoutQuote(checkout);
   const review = useCheckoutReview(checkout.kind, quote);
   const { paidOrder, isSubmitting, isConfirming, failure, submitPayment } =
     usePayment(checkout, refreshQuote);
-  const { paymentInput, missingFields } = review;
-
-  useEffect(() => {
-    if (paidOrder !== null) {
-      haptics.playEffect('success');
-      // Removes the checkout steps, so that going back cannot reach them.
-      openOrdersTab();
-      navigation.navigate('OrderPlaced', { order: paidOrder });
-    }
-  }, [paidOrder, haptics, navigation, openOrdersTab]);
+  const { paymentInput, missingFields, savedAnswers, address } = review;
+  useCheckoutExit({
+    isSubmitting,
+    paidOrder,
+    hasUnappliedChanges:
+      paidOrder !== null &&
+      hasUnappliedChanges(paidOrder, {
+        items: checkout.items,
+        checkIn: savedAnswers,
+        address,
+      }),
+  });
 
   useEffect(() => {
     if (failure !== null) {
@@ -61,7 +66,7 @@ export function CheckoutPaymentScreen({
       openCheckIn(field);
     } else {
       navigation.navigate('AddressForm', {
-        address: review.address,
+        address,
         focusedField: field,
       });
     }

@@ -1,9 +1,10 @@
-import { formatLongDate, getLocalDate, listAddressLines } from '@sorrel/domain';
+import { formatLongDate, getLocalDate } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { CheckInSummaryCard } from '../../components/orders/CheckInSummaryCard';
+import { DeliveryAddressRow } from '../../components/orders/DeliveryAddressRow';
 import { MessagePharmacyButton } from '../../components/orders/MessagePharmacyButton';
 import { OrderStatusCard } from '../../components/orders/OrderStatusCard';
 import { OrderTotalCard } from '../../components/orders/OrderTotalCard';
@@ -36,13 +37,7 @@ export function OrderDetailsScreen({
           title="Ordered"
           subtitle={formatLongDate(getLocalDate(order.createdAt), today)}
         />
-        {order.address && (
-          <ListRow
-            icon="map-marker-outline"
-            title="Delivery address"
-            subtitle={listAddressLines(order.address).join(', ')}
-          />
-        )}
+        {order.address && <DeliveryAddressRow address={order.address} />}
       </ListCard>
       {order.checkIn && <CheckInSummaryCard checkIn={order.checkIn} />}
       {order.status !== 'rejected' && <MessagePharmacyButton />}

@@ -1,4 +1,4 @@
-import { createOrderCallable } from '@sorrel/domain';
+import { createOrderCallable, createOrderItem } from '@sorrel/domain';
 import type { CreateOrderRequest } from '@sorrel/domain';
 import {
   SAMPLE_ADDRESS,
@@ -213,4 +213,20 @@ describe('createOrder for supplements', () => {
       'invalid_input',
     );
   });
+});
+
+it('returns an order with a pending charge after its product sells out', async () => {
+  const product = await saveTestProduct({ inStock: false });
+  const order = await createTestOrder(patient, 'awaiting_payment', {
+    kind: 'supplements',
+    items: [createOrderItem(product, 1)],
+    paymentStatus: 'pending',
+  });
+
+  const response = await server.call(createOrderCallable, patient, {
+    ...buildBasketRequest(product.sku),
+    orderId: order.id,
+  });
+
+  expect(response).toEqual(order);
 });

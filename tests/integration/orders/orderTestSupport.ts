@@ -72,6 +72,7 @@ export function buildPayRequest(
     orderId: order.id,
     cardId: card.id,
     expectedTotalPence: order.totalPence,
+    expectedConfirmedAt: order.confirmedAt,
   };
 }
 

@@ -8,7 +8,11 @@ import {
   payOrderCallable,
 } from '@sorrel/domain';
 import type { Order } from '@sorrel/domain';
-import { FAKE_CARDS } from '../../../dev/functions/FakePaymentGateway';
+import {
+  FAKE_CARDS,
+  FakePaymentGateway,
+} from '../../../dev/functions/FakePaymentGateway';
+import { SAMPLE_ADDRESS } from '../../../dev/seed/pharmacy/patients';
 import { expectRefusal } from '../../support/expectRefusal';
 import {
   createTestOrder,
@@ -50,6 +54,12 @@ function payOrder(card = FAKE_CARDS.succeeds, testServer = server) {
 
 function cancelOrder(testServer = server) {
   return testServer.call(cancelOrderCallable, patient, { orderId: order.id });
+}
+
+function createServerWithFailingCardList() {
+  const paymentGateway = new FakePaymentGateway(server.dependencies.firestore);
+  paymentGateway.listCards = () => Promise.reject(new Error('timeout'));
+  return createTestServer({ paymentGateway });
 }
 
 describe('payOrder', () => {
@@ -107,6 +117,31 @@ describe('payOrder', () => {
     );
   });
 
+  it('is refused when listCards fails', async () => {
+    await expectRefusal(
+      payOrder(FAKE_CARDS.succeeds, createServerWithFailingCardList()),
+      'payments_unavailable',
+    );
+  });
+
+  it('returns a paid order when its card is no longer saved', async () => {
+    await payOrder();
+
+    const response = await payOrder({ ...FAKE_CARDS.succeeds, id: 'removed' });
+
+    expect(response.paymentStatus).toBe('paid');
+  });
+
+  it('is refused after another createOrder replaces the address', async () => {
+    await server.call(
+      createOrderCallable,
+      patient,
+      buildReorderRequest({ address: { ...SAMPLE_ADDRESS, town: 'York' } }),
+    );
+
+    await expectRefusal(payOrder(), 'order_changed');
+  });
+
   it('is refused when the open date has moved into the future', async () => {
     await setTestOpenDate(patient, '2099-01-01');
 
@@ -122,7 +157,11 @@ describe('payOrder', () => {
 
   it('is accepted after an expired check-in is confirmed again', async () => {
     const laterServer = createServerAt(Date.now() + 25 * HOUR_MS);
-    await laterServer.call(createOrderCallable, patient, buildReorderRequest());
+    order = await laterServer.call(
+      createOrderCallable,
+      patient,
+      buildReorderRequest(),
+    );
 
     expect((await payOrder(FAKE_CARDS.succeeds, laterServer)).status).toBe(
       'in_review',
@@ -227,6 +266,16 @@ describe('getCheckoutOptions', () => {
       cards: [{ last4: '4242' }, { last4: '0002' }, { last4: '0408' }],
       treatment: { pricePence: 14900 },
     });
+  });
+
+  it('reports that payment is unavailable when listCards fails', async () => {
+    const options = await createServerWithFailingCardList().call(
+      getCheckoutOptionsCallable,
+      patient,
+      {},
+    );
+
+    expect(options).toMatchObject({ isPaymentAvailable: false, cards: [] });
   });
 
   it('reports that payment is unavailable when there is no gateway', async () => {

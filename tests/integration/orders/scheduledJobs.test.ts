@@ -137,6 +137,22 @@ describe('reconcilePayments', () => {
     expect((await reloadOrder(order)).paymentStatus).toBe('pending');
   });
 
+  it('refunds an order that follows a malformed document', async () => {
+    jest
+      .spyOn(jest.requireActual('firebase-functions/logger'), 'error')
+      .mockImplementationOnce(() => undefined);
+    await dependencies.firestore
+      .doc('orders/0')
+      .set({ paymentStatus: 'refund_failed' });
+    const order = await saveOrder('rejected', {
+      paymentStatus: 'refund_failed',
+    });
+
+    await reconcilePayments(dependencies);
+
+    expect((await reloadOrder(order)).paymentStatus).toBe('refunded');
+  });
+
   it.each(['refund_pending', 'refund_failed'] as const)(
     'refunds an order that is %s',
     async paymentStatus => {

@@ -17,6 +17,7 @@ export const REFUSAL_CODES = {
   product_unavailable: 'failed-precondition',
   out_of_stock: 'failed-precondition',
   price_changed: 'failed-precondition',
+  order_changed: 'failed-precondition',
   check_in_expired: 'failed-precondition',
   payment_pending: 'failed-precondition',
   payments_unavailable: 'failed-precondition',

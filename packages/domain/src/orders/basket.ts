@@ -50,7 +50,10 @@ export function subtractItems(
     .filter(item => item.qty > 0);
 }
 
-export function getItemQuantity(items: OrderItem[], sku: string): number {
+export function getItemQuantity(
+  items: Pick<OrderItem, 'sku' | 'qty'>[],
+  sku: string,
+): number {
   return items.find(item => item.sku === sku)?.qty ?? 0;
 }
 

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import * as yup from 'yup';
 import { createOptionalTextSchema } from '../callables';
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '../weight';
-import { CHECK_IN_QUESTIONS } from './checkInQuestions';
+import { CHECK_IN_QUESTION_KEYS, CHECK_IN_QUESTIONS } from './checkInQuestions';
 import type { CheckInQuestionKey } from './checkInQuestions';
 
 const CHECK_IN_DETAILS_MAX_LENGTH = 500;
@@ -29,18 +29,20 @@ export const checkInSchema = v.object({
 });
 export type CheckIn = v.InferOutput<typeof checkInSchema>;
 
-interface AnswerDraft {
-  isYes: boolean | null;
-  details: string | null;
-}
+const answerDraftSchema = v.object({
+  isYes: v.nullable(v.boolean()),
+  details: v.nullable(v.string()),
+});
 
 /** A partly completed check-in. checkInInputSchema converts it to a CheckIn. */
-export interface CheckInDraft extends Record<CheckInQuestionKey, AnswerDraft> {
-  weightKg: number | null;
-  note: string | null;
-}
+export const checkInDraftSchema = v.object({
+  weightKg: v.nullable(v.number()),
+  ...v.entriesFromList(CHECK_IN_QUESTION_KEYS, answerDraftSchema),
+  note: v.nullable(v.string()),
+});
+export type CheckInDraft = v.InferOutput<typeof checkInDraftSchema>;
 
-const UNANSWERED: AnswerDraft = { isYes: null, details: null };
+const UNANSWERED = { isYes: null, details: null };
 
 export const EMPTY_CHECK_IN_DRAFT: CheckInDraft = {
   weightKg: null,

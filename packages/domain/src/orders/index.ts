@@ -1,6 +1,7 @@
 export * from './basket';
 export * from './checkIn';
 export * from './checkInQuestions';
+export * from './checkoutDraft';
 export * from './deliveryAddress';
 export * from './eligibility';
 export * from './missingCheckoutFields';
@@ -12,3 +13,4 @@ export * from './patientOrderCallables';
 export * from './payment';
 export * from './staffOrderCallables';
 export * from './tracking';
+export * from './unappliedChanges';

@@ -17,7 +17,7 @@ export const ORDER_KIND_LABELS: Record<OrderKind, string> = {
 /** The time after payment within which a pharmacist reviews an order. */
 export const REVIEW_DEADLINE_MS = 24 * HOUR_MS;
 
-const CHECK_IN_VALIDITY_MS = 24 * HOUR_MS;
+export const CHECK_IN_VALIDITY_MS = 24 * HOUR_MS;
 
 const orderItemSchema = v.object({
   sku: v.string(),
@@ -88,9 +88,23 @@ export function isReviewOverdue(
   );
 }
 
+/** Unlike isReviewOverdue, this stays true after a late decision. */
+export function hasMissedReviewDeadline(
+  { paidAt, reviewedAt }: Pick<Order, 'paidAt' | 'reviewedAt'>,
+  nowMs: number,
+): boolean {
+  return paidAt !== null && (reviewedAt ?? nowMs) - paidAt > REVIEW_DEADLINE_MS;
+}
+
 /** An expired check-in must be confirmed again before the order is paid. */
-export function isCheckInExpired(order: Pick<Order, 'kind' | 'confirmedAt'>, nowMs: number): boolean {
-  return order.kind === 'treatment' && nowMs - order.confirmedAt > CHECK_IN_VALIDITY_MS;
+export function isCheckInExpired(
+  order: Pick<Order, 'kind' | 'confirmedAt'>,
+  nowMs: number,
+): boolean {
+  return (
+    order.kind === 'treatment' &&
+    nowMs - order.confirmedAt > CHECK_IN_VALIDITY_MS
+  );
 }
 
 /** Converts "sr 20431", "#20431" or "20431" to "SR-20431". */

@@ -22,16 +22,19 @@ const basketItemSchema = yup.object({
 });
 export type BasketItem = yup.InferType<typeof basketItemSchema>;
 
+const checkoutOptionsSchema = v.object({
+  /** False when the payment gateway is missing or unreachable. */
+  isPaymentAvailable: v.boolean(),
+  cards: v.array(savedCardSchema),
+  /** The product that a reorder contains, at its current price. */
+  treatment: v.nullable(productSchema),
+});
+export type CheckoutOptions = v.InferOutput<typeof checkoutOptionsSchema>;
+
 export const getCheckoutOptionsCallable = defineCallable({
   name: 'getCheckoutOptions',
   requestSchema: emptyRequestSchema,
-  responseSchema: v.object({
-    /** False when the server has no payment gateway. */
-    isPaymentAvailable: v.boolean(),
-    cards: v.array(savedCardSchema),
-    /** The product that a reorder contains, at its current price. */
-    treatment: v.nullable(productSchema),
-  }),
+  responseSchema: checkoutOptionsSchema,
 });
 
 const createOrderRequestSchema = yup.object({
@@ -84,6 +87,8 @@ export const createOrderCallable = defineCallable({
 const payOrderRequestSchema = orderIdRequestSchema.shape({
   cardId: yup.string().strict().max(255).required(),
   expectedTotalPence: yup.number().strict().integer().min(1).required(),
+  /** The confirmedAt of createOrder's response, which identifies what the patient saw. */
+  expectedConfirmedAt: yup.number().strict().integer().required(),
 });
 export type PayOrderRequest = yup.InferType<typeof payOrderRequestSchema>;
 
@@ -92,7 +97,7 @@ export type PayOrderRequest = yup.InferType<typeof payOrderRequestSchema>;
  *
  * Refusals: payments_unavailable, card_not_found, invalid_transition,
  * reorder_not_open, check_in_expired, product_unavailable, out_of_stock,
- * price_changed.
+ * price_changed, order_changed.
  */
 export const payOrderCallable = defineCallable({
   name: 'payOrder',
