@@ -28,7 +28,7 @@ export function OrderPlacedScreen({
       <EmptyState
         illustration="success"
         title={title}
-        message="A pharmacist will review it within 24 hours."
+        message="A pharmacist will review it within 24&nbsp;hours."
       />
       {route.params.hasUnappliedChanges && (
         <>
