@@ -2,6 +2,7 @@ import { formatRelativeDate } from '@sorrel/domain';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { RADII, SPACING } from '../constants/layout';
+import { useIsContentHidden } from '../context/LockContext';
 import { useServices } from '../context/ServicesContext';
 import { createThemedStyles } from '../helpers/createThemedStyles';
 import { useToday } from '../hooks/useToday';
@@ -28,6 +29,7 @@ export function DateField({
   const styles = useStyles();
   const { DatePicker } = useServices();
   const today = useToday();
+  const isContentHidden = useIsContentHidden();
   const [isOpen, setIsOpen] = useState(false);
   const dateText = formatRelativeDate(date, today);
 
@@ -56,7 +58,8 @@ export function DateField({
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="textMuted" />
       </Touchable>
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
-      {isOpen && (
+      {/* Android's picker is a native dialog, which the lock overlay cannot cover. */}
+      {isOpen && !isContentHidden && (
         <DatePicker
           date={date}
           minimumDate={EARLIEST_DATE}

@@ -4,7 +4,6 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmationSheet } from './ConfirmationSheet';
 
 /** Asks before any back action removes a screen that has unsaved input. */
@@ -18,10 +17,9 @@ export function DiscardChangesGuard({
     null,
   );
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
   if (blockedAction === null) {
     return null;

@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +32,13 @@ export function Sheet({
   isOpen,
   ...panelProps
 }: SheetPanelProps & { isOpen: boolean }): ReactNode {
+  // A layout effect runs before the portal mounts a field that has autoFocus.
+  useLayoutEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
   if (!isOpen) {
     return null;
   }
@@ -52,6 +65,8 @@ function SheetPanel({
       role="dialog"
       aria-modal
       aria-label={title}
+      // View ignores aria-modal, and a flattened view gets no escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >

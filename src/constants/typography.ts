@@ -8,11 +8,12 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
+// Android clips Literata's descenders when lineHeight is below 1.33 × fontSize.
 export const TEXT_VARIANTS = {
   /** A single large figure, or the wordmark. */
-  display: { fontFamily: FONT_FAMILIES.bold, fontSize: 38, lineHeight: 48 },
-  title: { fontFamily: FONT_FAMILIES.bold, fontSize: 28, lineHeight: 36 },
-  heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 22, lineHeight: 29 },
+  display: { fontFamily: FONT_FAMILIES.bold, fontSize: 38, lineHeight: 51 },
+  title: { fontFamily: FONT_FAMILIES.bold, fontSize: 28, lineHeight: 38 },
+  heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 22, lineHeight: 30 },
   subheading: { fontFamily: FONT_FAMILIES.bold, fontSize: 18, lineHeight: 24 },
   label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 21 },

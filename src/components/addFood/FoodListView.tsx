@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, SPACING } from '../../constants/layout';
 import type {
@@ -41,6 +42,8 @@ export function FoodListView({
 }: FoodListViewProps): ReactNode {
   const listRef = useRef<FlashListRef<FoodListRow>>(null);
   const insets = useSafeAreaInsets();
+  // Android cannot drag a list that fits its frame, even when the keyboard covers its end.
+  const keyboardHeight = useKeyboardState(state => state.height);
   const isOnline = useIsOnline();
 
   useEffect(() => {
@@ -73,7 +76,7 @@ export function FoodListView({
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{
         paddingHorizontal: SPACING.md,
-        paddingBottom: insets.bottom + SPACING.md,
+        paddingBottom: Math.max(insets.bottom, keyboardHeight) + SPACING.md,
       }}
       ListHeaderComponent={
         isOnline ? null : (

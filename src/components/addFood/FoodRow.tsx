@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     marginRight: -SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  amount: { fontSize: 12, lineHeight: 15 },
+  amount: { fontSize: 12, lineHeight: 16 },
 });

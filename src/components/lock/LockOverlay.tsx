@@ -1,5 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SHADOWS, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../helpers/createThemedStyles';
@@ -10,8 +16,6 @@ import { Column } from '../Column';
 import { GradientFill } from '../GradientFill';
 import { LeafLogo } from '../LeafLogo';
 import { UnlockActions } from './UnlockActions';
-
-function ignoreBackPress(): void {}
 
 interface LockOverlayProps {
   /** When false, the overlay only hides the content. */
@@ -26,7 +30,8 @@ export function LockOverlay({
 }: LockOverlayProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useHardwareBack(ignoreBackPress);
+  // Back leaves the app; it must not navigate the screens under the overlay.
+  useHardwareBack(BackHandler.exitApp);
   useEffect(() => Keyboard.dismiss(), [isLocked]);
 
   return (
