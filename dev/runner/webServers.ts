@@ -31,7 +31,12 @@ export function startMetro(supervisor: Supervisor): Promise<void> {
   supervisor.startServer({
     name: 'metro',
     command: 'react-native',
-    args: ['start', `--port=${port}`, '--no-interactive'],
+    args: [
+      'start',
+      `--host=${LOOPBACK_HOST}`,
+      `--port=${port}`,
+      '--no-interactive',
+    ],
   });
   return waitForPort(port);
 }
