@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import {
   openDiary,
   pressFirstButton,
@@ -52,6 +53,16 @@ it('adds to the meal chosen in the header', async () => {
   await pressButton('Add Porridge oats, 53 g');
 
   expect(await screen.findByText('Added to dinner')).toBeVisible();
+});
+
+it('dismisses the keyboard when the meal sheet opens', async () => {
+  await openDiary();
+  await pressButton('Add food');
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Meal: Breakfast');
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
 });
 
 it('lists a starred food under Favourites', async () => {

@@ -135,6 +135,30 @@ describe('while locked', () => {
     expect(listener?.()).toBe(true);
   });
 
+  it('leaves the app on the Android back button', async () => {
+    const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    const exitSpy = jest.spyOn(BackHandler, 'exitApp');
+    await renderLockedApp();
+
+    const listener: (() => unknown) | undefined =
+      listenerSpy.mock.lastCall?.[1];
+    listener?.();
+
+    expect(exitSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('unmounts the date picker, which is a native dialog on Android', async () => {
+    const { platform } = await renderUnlockedApp();
+    await pressTab('Progress');
+    await pressButton('Add weigh-in');
+    await pressButton('Date, Today');
+    const pickerButton = await screen.findByLabelText('Previous month');
+
+    await resumeAfter(platform, 61_000);
+
+    expect(pickerButton).not.toBeOnTheScreen();
+  });
+
   it('holds a notification tap until the unlock', async () => {
     const { platform } = await renderLockedApp();
 
