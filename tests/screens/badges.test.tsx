@@ -69,14 +69,14 @@ it('restores a badge with its date after a reinstall, without a celebration', as
   expect(platform.haptics.playedEffects).toEqual([]);
 });
 
-it('shows a step badge on a second phone that has no steps', async () => {
+it('counts from an earned step badge on a second phone that has no steps', async () => {
   const { patient } = await openHabitsWithSteps(12_000);
   await waitForServerIds(patient, 'badges', ['steps-10000']);
 
   await openHabitsOnNewPhone(patient);
 
   expect(screen.getByLabelText(/^10,000 steps badge, earned/)).toBeVisible();
-  expect(screen.getByText('0 so far')).toBeVisible();
+  expect(screen.getByText('10k so far')).toBeVisible();
 });
 
 it('holds a celebration until the app is unlocked, across a restart', async () => {

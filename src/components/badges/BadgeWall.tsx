@@ -12,8 +12,8 @@ import { StepBadgesFooter } from './StepBadgesFooter';
 
 export function BadgeWall(): ReactNode {
   const isOnline = useIsOnline();
-  const totals = useBadgeTotals();
   const { records: earnedBadges, isLoading, hasPulled } = useRecords('badges');
+  const totals = useBadgeTotals(earnedBadges);
   if (isLoading || (isOnline && !hasPulled && earnedBadges.length === 0)) {
     return (
       <CardSkeleton

@@ -24,8 +24,8 @@ export function useBadgeAwards({
   const { clock, haptics } = useServices();
   const store = useRecordStore();
   const isOnline = useIsOnline();
-  const totals = useBadgeTotals();
   const { records: earnedBadges, isLoading, hasPulled } = useRecords('badges');
+  const totals = useBadgeTotals(earnedBadges);
   const [celebratedBadges, setCelebratedBadges] = useState<BadgeDefinition[]>(
     [],
   );

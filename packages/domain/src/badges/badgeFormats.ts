@@ -29,5 +29,5 @@ export function formatBadgeStatus(badge: BadgeProgress, today: string): string {
   }
   return badge.type === 'meals'
     ? `${badge.total} of ${badge.threshold}`
-    : `${formatCompactCount(badge.total)} so far`;
+    : `${formatCompactCount(badge.total)} so\u00a0far`;
 }

@@ -3,6 +3,7 @@ import { BADGE_IDS, type Badge } from '../records';
 import { formatBadgeStatus, formatCompactCount } from './badgeFormats';
 import {
   BADGE_DEFINITIONS,
+  countCumulativeSteps,
   listAwardableBadges,
   listBadgeProgress,
 } from './badges';
@@ -54,4 +55,29 @@ it.each([
   [1_000_000, '1M'],
 ])('formats %d as %s', (count, expected) => {
   expect(formatCompactCount(count)).toBe(expected);
+});
+
+describe('countCumulativeSteps', () => {
+  const stepDays = [
+    { date: '2027-01-01', steps: 7000 },
+    { date: '2027-01-02', steps: 6000 },
+    { date: '2027-01-03', steps: 500 },
+  ];
+  const earnedAt = getLocalNoonMs('2027-01-02');
+
+  it('counts no step twice on the phone that earned the badge', () => {
+    expect(
+      countCumulativeSteps(stepDays, [{ id: 'steps-10000', earnedAt }]),
+    ).toBe(13_500);
+  });
+
+  it('adds later steps to a badge earned on another phone', () => {
+    expect(
+      countCumulativeSteps(stepDays, [{ id: 'steps-100000', earnedAt }]),
+    ).toBe(100_500);
+  });
+
+  it('ignores meal badges', () => {
+    expect(countCumulativeSteps([], EARNED_BADGES)).toBe(0);
+  });
 });

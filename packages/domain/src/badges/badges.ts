@@ -1,4 +1,6 @@
+import { getLocalDate } from '../calendar';
 import type { Badge, BadgeId, MonthSummary } from '../records';
+import { sumSteps, type StepDay } from '../steps';
 
 export type BadgeType = 'meals' | 'steps';
 
@@ -22,7 +24,7 @@ export const BADGE_DEFINITIONS: readonly BadgeDefinition[] = [
   { id: 'steps-1000000', type: 'steps', threshold: 1_000_000 },
 ];
 
-/** The number of logged meals, and the steps counted on this phone. */
+/** The results of countLoggedMeals and countCumulativeSteps. */
 export type BadgeTotals = Record<BadgeType, number>;
 
 export interface BadgeProgress extends BadgeDefinition {
@@ -35,6 +37,29 @@ export interface BadgeProgress extends BadgeDefinition {
 
 export function countLoggedMeals(summaries: readonly MonthSummary[]): number {
   return summaries.reduce((total, summary) => total + summary.mealCount, 0);
+}
+
+/**
+ * A new phone lacks the old phone's stepDays, but an earned badge shows that the
+ * total had reached its threshold on that date. Returns the highest lower bound.
+ */
+export function countCumulativeSteps(
+  stepDays: readonly StepDay[],
+  earnedBadges: readonly Badge[],
+): number {
+  let stepCount = sumSteps(stepDays);
+  for (const { id, earnedAt } of earnedBadges) {
+    const definition = BADGE_DEFINITIONS.find(badge => badge.id === id);
+    if (definition?.type === 'steps') {
+      const earnedDate = getLocalDate(earnedAt);
+      const laterDays = stepDays.filter(day => day.date > earnedDate);
+      stepCount = Math.max(
+        stepCount,
+        definition.threshold + sumSteps(laterDays),
+      );
+    }
+  }
+  return stepCount;
 }
 
 /** Returns the badges that `totals` reach and earnedBadges lacks. */
