@@ -158,6 +158,18 @@ describe('step import', () => {
     expect(getTotalSteps()).toBe(6500);
   });
 
+  it('fills a gap longer than 30 days when the first import found no steps', async () => {
+    healthStore.setStepSamples([
+      { recordedAt: TEST_NOW_MS + DAY_MS, steps: 500 },
+    ]);
+    await connectAndImport();
+    phone.clock.advanceByMs(60 * DAY_MS);
+
+    await connection.importHealthData();
+
+    expect(getTotalSteps()).toBe(500);
+  });
+
   it('stops after disconnecting', async () => {
     await connectAndImport();
     await connection.disconnectHealthStore();

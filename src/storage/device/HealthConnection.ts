@@ -129,13 +129,14 @@ export class HealthConnection {
     // Recent days are read again because a watch can deliver its steps late.
     const today = getLocalDate(clock.getNowMs());
     const recentStartDate = getRecentStepsStartDate(today);
-    const lastCachedDate = cache.stepDays.at(-1)?.date ?? today;
+    const lastImportDate = cache.lastStepImportDate ?? today;
     const importedDays = await healthStore.readDailySteps(
-      lastCachedDate < recentStartDate ? lastCachedDate : recentStartDate,
+      lastImportDate < recentStartDate ? lastImportDate : recentStartDate,
       today,
     );
     await this.updateCache({
       stepDays: mergeStepDays(cache.stepDays, importedDays),
+      lastStepImportDate: today,
     });
   }
 

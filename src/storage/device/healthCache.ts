@@ -19,6 +19,8 @@ const healthCacheSchema = v.object({
   ]),
   /** Ascending by date. */
   stepDays: v.array(stepDaySchema),
+  /** YYYY-MM-DD, or null before the first step import. */
+  lastStepImportDate: v.nullable(v.string()),
 });
 export type HealthCache = v.InferOutput<typeof healthCacheSchema>;
 
@@ -27,6 +29,7 @@ export const EMPTY_HEALTH_CACHE: HealthCache = {
   wasGranted: false,
   access: { status: 'denied' },
   stepDays: [],
+  lastStepImportDate: null,
 };
 
 export type HealthStatus =
