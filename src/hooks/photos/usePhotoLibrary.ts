@@ -4,10 +4,10 @@ import { useUserId } from '../../context/SessionContext';
 import { PhotoLibrary } from '../../storage/device/PhotoLibrary';
 
 export function usePhotoLibrary(): PhotoLibrary {
-  const { keyValueStorage, photoStore } = useServices();
+  const { keyValueStorage, photoStore, clock } = useServices();
   const userId = useUserId();
   return useMemo(
-    () => new PhotoLibrary(keyValueStorage, photoStore, userId),
-    [keyValueStorage, photoStore, userId],
+    () => new PhotoLibrary(keyValueStorage, photoStore, clock, userId),
+    [keyValueStorage, photoStore, clock, userId],
   );
 }

@@ -140,6 +140,18 @@ describe('deletion', () => {
     expect(uris.filter(isFilePresent)).toEqual([]);
   });
 
+  it("keeps the account's other photos", async () => {
+    const otherKey = { userId: 'alex', photoId: 'photo-10' };
+    await photoStore.savePhoto(KEY, await createPickedFile());
+    await photoStore.savePhoto(otherKey, await createPickedFile());
+
+    await photoStore.deletePhoto(KEY);
+
+    expect(isFilePresent(photoStore.getPhotoUris(otherKey).photoUri)).toBe(
+      true,
+    );
+  });
+
   it("deletes one account's photos and keeps another's", async () => {
     const otherKey = { userId: 'sam', photoId: 'photo-1' };
     await photoStore.savePhoto(KEY, await createPickedFile());

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
+import type { Clock } from '../../platform/clock';
 import type { KeyValueStorage } from '../../platform/keyValueStorage';
 import type { PhotoStore, PhotoUris } from '../../platform/photoStore';
 import { AccountStorage } from '../AccountStorage';
 
 const NAME_PREFIX = 'photos/';
+const CORRUPT_RECORD_NOTE = "We couldn't read this photo's date and note.";
 
 // There is no URI field: the iOS container path changes on update.
 const progressPhotoSchema = v.object({
@@ -23,19 +25,28 @@ export class PhotoLibrary {
   constructor(
     keyValueStorage: KeyValueStorage,
     private readonly photoStore: PhotoStore,
+    private readonly clock: Clock,
     private readonly userId: string,
   ) {
     this.storage = new AccountStorage(keyValueStorage, userId);
   }
 
-  /** Newest first. */
+  /**
+   * Newest first. A photo with a corrupt record is listed with the current
+   * time, so that the patient can still see, edit and delete it.
+   */
   async listPhotos(): Promise<ProgressPhoto[]> {
     const names = await this.storage.listNames();
-    const { values } = await this.storage.readValues(
+    const { values, corruptNames } = await this.storage.readValues(
       names.filter(name => name.startsWith(NAME_PREFIX)),
       progressPhotoSchema,
     );
-    return [...values.values()].sort(
+    const recoveredPhotos = corruptNames.map(name => ({
+      id: name.slice(NAME_PREFIX.length),
+      takenAt: this.clock.getNowMs(),
+      note: CORRUPT_RECORD_NOTE,
+    }));
+    return [...values.values(), ...recoveredPhotos].sort(
       (first, second) => second.takenAt - first.takenAt,
     );
   }
@@ -56,7 +67,7 @@ export class PhotoLibrary {
         temporaryUri,
       );
     } catch (error) {
-      await this.storage.removeValues([NAME_PREFIX + photo.id]);
+      await this.deletePhoto(photo.id);
       throw error;
     }
   }
@@ -65,6 +76,7 @@ export class PhotoLibrary {
     return this.storage.writeValues(new Map([[NAME_PREFIX + photo.id, photo]]));
   }
 
+  /** The record is removed last, so that a failure leaves no unlisted file. */
   async deletePhoto(photoId: string): Promise<void> {
     await this.photoStore.deletePhoto({ userId: this.userId, photoId });
     await this.storage.removeValues([NAME_PREFIX + photoId]);
