@@ -1,4 +1,4 @@
-import { formatWeekday } from '@sorrel/domain';
+import { formatShortWeekday, formatWeekday } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorToken } from '../../constants/colors';
@@ -33,6 +33,8 @@ interface GoalDayProps {
   today: string;
   isCompleted: boolean;
   variant: GoalDayVariant;
+  /** Takes a quarter of the row instead of a seventh. */
+  isWide: boolean;
   /** Null when the day cannot be ticked. */
   onToggle: (() => void) | null;
 }
@@ -49,6 +51,7 @@ export function GoalDay({
   today,
   isCompleted,
   variant,
+  isWide,
   onToggle,
 }: GoalDayProps): ReactNode {
   const { colors } = useTheme();
@@ -56,6 +59,7 @@ export function GoalDay({
   const weekday = formatWeekday(date);
   const isToday = date === today;
   const isFuture = date > today;
+  const dayStyle = [styles.day, isWide ? styles.wide : styles.narrow];
   const content = (
     <>
       <AppText
@@ -63,7 +67,7 @@ export function GoalDay({
         weight={isToday ? 'bold' : 'regular'}
         color={isToday ? fill : label}
       >
-        {weekday.charAt(0)}
+        {isWide ? formatShortWeekday(date) : weekday.charAt(0)}
       </AppText>
       <View
         style={[
@@ -90,7 +94,7 @@ export function GoalDay({
         accessible
         role="img"
         aria-label={`${weekday}, ${getStatusLabel(isCompleted, isFuture)}`}
-        style={styles.day}
+        style={dayStyle}
       >
         {content}
       </View>
@@ -102,7 +106,7 @@ export function GoalDay({
       aria-label={weekday}
       aria-checked={isCompleted}
       onPress={() => onToggle()}
-      style={styles.day}
+      style={dayStyle}
     >
       {content}
     </Touchable>
@@ -110,7 +114,9 @@ export function GoalDay({
 }
 
 const styles = StyleSheet.create({
-  day: { flex: 1, alignItems: 'center', gap: 4 },
+  day: { alignItems: 'center', gap: 4 },
+  narrow: { flex: 1 },
+  wide: { width: '25%' },
   disc: {
     width: 36,
     maxWidth: '88%',
