@@ -80,7 +80,7 @@ describe('createWeighInInputSchema', () => {
 
   it.each(['', 'abc', '29.9', '350.1'])('rejects the weight "%s"', kgText => {
     expect(() => schema.validateSync(createInput(null, { kgText }))).toThrow(
-      'Enter a weight between 30 kg and 350 kg',
+      'Enter a weight between 30\u00a0kg and 350\u00a0kg',
     );
   });
 });

@@ -28,7 +28,7 @@ it.each(['', '9.2', '921'])('rejects kgText %j with the range', kgText => {
 
   expect(validateWeightInput(input)).toEqual({
     isValid: false,
-    message: 'Enter a weight between 30 kg and 350 kg',
+    message: 'Enter a weight between 30\u00a0kg and 350\u00a0kg',
   });
 });
 

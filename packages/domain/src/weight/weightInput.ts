@@ -20,7 +20,7 @@ export type WeightValidation =
   { isValid: true; weightKg: number } | { isValid: false; message: string };
 
 const RANGE_MESSAGES: Record<WeightUnit, string> = {
-  kg: `Enter a weight between ${MIN_WEIGHT_KG} kg and ${MAX_WEIGHT_KG} kg`,
+  kg: `Enter a weight between ${MIN_WEIGHT_KG}\u00a0kg and ${MAX_WEIGHT_KG}\u00a0kg`,
   stone: 'Enter 5 to 55 whole stones, and under 14 pounds',
 };
 
