@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures';
 import {
   addLastMonthPhoto,
   clickButton,
+  deleteOpenPhoto,
   openProgress,
 } from './support/progress';
 
@@ -99,4 +100,18 @@ test.describe('three photos', () => {
 
     await expect(page.getByText('10 days apart')).toBeVisible();
   });
+});
+
+test('deletes a photo whose file is missing', async ({ page }) => {
+  const fakes = await openProgress(page);
+  await fakes.evaluate(({ photoStore }) => {
+    photoStore.savePhoto = () => Promise.resolve();
+  });
+  await addLastMonthPhoto(page, 2);
+  await clickButton(page, /^Photo from 2 /);
+  await page.getByText("We couldn't find this photo").waitFor();
+
+  await deleteOpenPhoto(page);
+
+  await expect(page.getByText('A photo now and then')).toBeVisible();
 });

@@ -134,11 +134,10 @@ it('shows the ticks of an earlier week', async () => {
   expect(screen.getByText('8–14 Mar')).toBeVisible();
 });
 
-it('keeps the walk goal manual when the health store shares no steps', async () => {
+it('keeps the walk goal manual when the grant excludes steps', async () => {
   const { platform } = await openHabits({
     focusRecords: [createWeeklyFocus('afterMealWalk', MONDAY)],
   });
-  // The HealthKit adapter reports a type without samples as unreadable.
   platform.healthStore.setReadableTypes({
     canReadSteps: false,
     canReadWeight: true,

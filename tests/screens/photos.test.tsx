@@ -81,6 +81,22 @@ it('deletes a photo and its file after confirmation', async () => {
   expect(platform.photoStore.listPhotoIds(patient.uid)).toEqual([]);
 });
 
+it('lists the photos when a failed read is retried', async () => {
+  await pressButton('Choose from library');
+  const getAllKeys = jest
+    .spyOn(platform.keyValueStorage, 'getAllKeys')
+    .mockRejectedValue(new Error('disk I/O error'));
+  await pressButton('Save photo');
+  await screen.findByText("We couldn't load your photos");
+
+  getAllKeys.mockRestore();
+  await pressButton('Try again');
+
+  expect(
+    await screen.findByRole('button', { name: THUMBNAIL_NAME }),
+  ).toBeOnTheScreen();
+});
+
 it.each(['Take a photo', 'Choose from library'])(
   'links to Settings when "%s" is denied',
   async buttonName => {

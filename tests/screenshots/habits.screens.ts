@@ -18,19 +18,14 @@ import {
   setOnline,
 } from '../browser/support/preview';
 import { clickButton } from '../browser/support/progress';
-import { SMALL_PHONE_VIEWPORT } from '../browser/support/viewports';
 import { createPatientWithHabits } from '../support/testHabits';
 import { createTestPatient } from '../support/testUsers';
+import { blockPull } from './support/blockPull';
+import { captureAroundText } from './support/captureAroundText';
 import { captureScreen } from './support/captureScreen';
 
 async function captureHabits(page: Page, name: string, text: string | RegExp) {
-  // Centered on the small phone, `text` is on screen at both sizes.
-  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
-  await page
-    .getByText(text)
-    .last()
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
-  await captureScreen(page, `habits/${name}`);
+  await captureAroundText(page, `habits/${name}`, text);
 }
 
 test('an established patient', async ({ page }) => {
@@ -70,6 +65,15 @@ test('a new patient', async ({ page }) => {
   await page.getByRole('tab', { name: 'Today' }).click();
   await page.getByRole('checkbox', { name: 'Done today' }).waitFor();
   await captureHabits(page, 'today-manual', /^Breakfast$/);
+});
+
+test('before the first pull', async ({ page }) => {
+  await blockPull(page, /badges|weeklyFocus/);
+  await openPreview(page, await createTestPatient());
+  await page.getByRole('tab', { name: 'Habits' }).click();
+  await page.getByLabel('Loading your focus').waitFor();
+  await page.getByLabel('Loading your badges').waitFor();
+  await captureScreen(page, 'habits/loading');
 });
 
 test('a new week, with every badge', async ({ page }) => {

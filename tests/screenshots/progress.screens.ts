@@ -8,24 +8,22 @@ import {
   addWeighIn,
   choosePhoto,
   clickButton,
+  deleteOpenPhoto,
   openProgress,
   openProgressTab,
   resumeApp,
   savePhoto,
 } from '../browser/support/progress';
 import { generateDailyWeighIns } from '../support/testWeighIns';
+import { blockPull } from './support/blockPull';
+import { captureAroundText } from './support/captureAroundText';
 import { captureScreen } from './support/captureScreen';
 
 const TOAST_TEXT = /^(Weigh-in saved|Photo saved|Photo deleted|Connected to)/;
 
 async function captureState(page: Page, name: string, text: string | RegExp) {
   await expect(page.getByText(TOAST_TEXT)).toBeHidden();
-  await page
-    .getByText(text)
-    .filter({ visible: true })
-    .last()
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, `progress/${name}`);
+  await captureAroundText(page, `progress/${name}`, text);
 }
 
 test('an established patient', async ({ page }) => {
@@ -100,11 +98,7 @@ test('a recap with badges', async ({ page }) => {
 });
 
 test('before the first pull', async ({ page }) => {
-  await page.route(/Firestore\/Listen/, route =>
-    route.request().postData()?.includes('weighIns')
-      ? route.abort()
-      : route.fallback(),
-  );
+  await blockPull(page, /weighIns/);
   await openProgress(page);
   await expect(page.getByLabel('Loading your weigh-ins')).toBeVisible();
   await captureScreen(page, 'progress/loading');
@@ -169,6 +163,29 @@ test('photos', async ({ page }) => {
   await captureState(page, 'photo-viewer', '1 of 4');
   await clickButton(page, 'Delete photo');
   await captureState(page, 'photo-delete', 'Delete this photo?');
+});
+
+test('photo failures', async ({ page }) => {
+  const fakes = await openProgress(page);
+  await fakes.evaluate(({ photoStore }) => {
+    photoStore.savePhoto = () => Promise.resolve();
+  });
+  await addLastMonthPhoto(page, 2);
+  await addLastMonthPhoto(page, 24);
+  await captureState(page, 'photo-missing-card', 'See all 2 photos');
+  await clickButton(page, 'See all 2 photos');
+  await clickButton(page, /^Photo from 24/);
+  await captureState(page, 'photo-missing-viewer', '1 of 2');
+  await deleteOpenPhoto(page);
+  await clickButton(page, /^Photo from 2 /);
+  await deleteOpenPhoto(page);
+  await captureState(page, 'photo-gallery-empty', 'No photos yet');
+  await clickButton(page, 'Back');
+  await fakes.evaluate(({ keyValueStorage }) => {
+    keyValueStorage.getAllKeys = () => Promise.reject(new Error('read failed'));
+  });
+  await addLastMonthPhoto(page, 2);
+  await captureState(page, 'photos-load-error', "couldn't load your photos");
 });
 
 test('photo permissions', async ({ page }) => {

@@ -18,14 +18,16 @@ interface PhotoImageProps {
   resizeMode: 'cover' | 'contain';
   /** Omit it inside a labelled control. */
   accessibilityLabel?: string;
+  /** Shown when the file cannot be loaded. */
+  errorText?: string;
   style: StyleProp<ViewStyle>;
 }
 
-/** Shows a placeholder when the file cannot be loaded. */
 export function PhotoImage({
   uri,
   resizeMode,
   accessibilityLabel,
+  errorText = "We couldn't find this photo on your phone",
   style,
 }: PhotoImageProps): ReactNode {
   const styles = useStyles();
@@ -37,10 +39,11 @@ export function PhotoImage({
           <Icon name="image-off-outline" color="onInverseSurfaceMuted" />
           <AppText
             variant="caption"
+            align="center"
             color="onInverseSurfaceMuted"
             maxFontSizeMultiplier={MAX_FIXED_SHAPE_FONT_SCALE}
           >
-            Missing
+            {errorText}
           </AppText>
         </>
       ) : (
@@ -62,6 +65,7 @@ const useStyles = createThemedStyles(colors => ({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: 4,
     overflow: 'hidden',
     backgroundColor: colors.inverseSurface,
   },

@@ -38,7 +38,8 @@ export function PhotoThumbnail({
       <PhotoImage
         uri={thumbnailUri}
         resizeMode="cover"
-        style={StyleSheet.absoluteFill}
+        errorText="Missing"
+        style={[StyleSheet.absoluteFill, styles.image]}
       />
       <AppText
         variant="caption"
@@ -65,6 +66,8 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.input,
     overflow: 'hidden',
   },
+  // Keeps errorText on one line and clear of the date.
+  image: { paddingHorizontal: 0, paddingBottom: 20 },
   date: { paddingVertical: 2, fontSize: 12, backgroundColor: colors.scrim },
   selection: {
     borderRadius: RADII.input,

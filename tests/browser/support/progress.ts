@@ -47,6 +47,11 @@ export async function savePhoto(page: Page, note: string): Promise<void> {
   await expect(page.getByText('Photo saved on this phone')).toBeVisible();
 }
 
+export async function deleteOpenPhoto(page: Page): Promise<void> {
+  await clickButton(page, 'Delete photo');
+  await clickButton(page, 'Delete');
+}
+
 export async function addLastMonthPhoto(
   page: Page,
   dayOfMonth: number,
