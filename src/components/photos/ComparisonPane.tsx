@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RADII } from '../../constants/layout';
 import { usePhotoLibrary } from '../../hooks/photos/usePhotoLibrary';
 import type { ProgressPhoto } from '../../storage/device/PhotoLibrary';
@@ -7,6 +7,9 @@ import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { PhotoImage } from './PhotoImage';
 import { formatPhotoDate } from './photoTexts';
+
+// Leaves room for the date and note in a 568 pt window.
+const IMAGE_HEIGHT_FRACTION = 0.34;
 
 interface ComparisonPaneProps {
   label: string;
@@ -19,13 +22,14 @@ export function ComparisonPane({
 }: ComparisonPaneProps): ReactNode {
   const { photoUri } = usePhotoLibrary().getPhotoUris(photo.id);
   const dateText = formatPhotoDate(photo);
+  const height = useWindowDimensions().height * IMAGE_HEIGHT_FRACTION;
   return (
     <Column isFlexible gap="xs">
       <PhotoImage
         uri={photoUri}
         resizeMode="cover"
         accessibilityLabel={`${label}, ${dateText}`}
-        style={styles.image}
+        style={[styles.image, { height }]}
       />
       <AppText variant="label" color="onInverseSurface" align="center">
         {dateText}
@@ -40,5 +44,5 @@ export function ComparisonPane({
 }
 
 const styles = StyleSheet.create({
-  image: { aspectRatio: 9 / 16, borderRadius: RADII.input },
+  image: { borderRadius: RADII.input },
 });
