@@ -3,18 +3,21 @@ import {
   deleteAccountCallable,
   MINUTE_MS,
 } from '@sorrel/domain';
-import { WriteBatch } from 'firebase-admin/firestore';
-import { FakeClock } from '../../dev/fakes/FakeClock';
-import { resumeAccountDeletions } from '../../functions/src/accountDeletion/resumeAccountDeletions';
+import { SAMPLE_CHECK_IN } from '../../dev/seed/pharmacy/patients';
 import { getAccounts } from '../../functions/src/core/collections';
 import { findAuthUser } from '../../functions/src/core/findAuthUser';
-import { hashText } from '../../functions/src/core/hashText';
+import { registerPatient } from '../../functions/src/integrations/registerPatient';
+import { savePushToken } from '../../functions/src/push/pushTokens';
 import { expectRefusal } from '../support/expectRefusal';
 import {
   createPatientWithHistory,
   type PatientWithHistory,
 } from '../support/patientWithHistory';
-import { findDocumentsContaining } from '../support/scanFirestore';
+import {
+  findPathsContaining,
+  scanFirestore,
+  type ScannedDocument,
+} from '../support/scanFirestore';
 import { createTestOrder, readServerOrder } from '../support/testOrders';
 import { createTestServer } from '../support/testServer';
 import {
@@ -32,43 +35,6 @@ function deleteAccount({ uid }: TestUser, authAgeMs = 0) {
     { uid, authTimeMs: Date.now() - authAgeMs },
     {},
   );
-}
-
-function findTraces(patients: PatientWithHistory[]) {
-  return findDocumentsContaining(
-    patients.flatMap(({ personalTexts, email }) => [
-      ...personalTexts,
-      hashText(email),
-    ]),
-  );
-}
-
-/** Returns false if the deletion ended before its write number `writeNumber`. */
-async function interruptDeletion(patient: TestUser, writeNumber: number) {
-  let writeCount = 0;
-  function interceptWrites(target: object, methodName: string) {
-    const write = Reflect.get(target, methodName);
-    Reflect.set(
-      target,
-      methodName,
-      function (this: unknown, ...parameters: unknown[]) {
-        writeCount += 1;
-        return writeCount < writeNumber
-          ? write.apply(this, parameters)
-          : Promise.reject(new Error('injected crash'));
-      },
-    );
-    return () => Reflect.set(target, methodName, write);
-  }
-  const restorers = [
-    interceptWrites(WriteBatch.prototype, 'commit'),
-    interceptWrites(firestore, 'runTransaction'),
-    interceptWrites(firestore, 'recursiveDelete'),
-    interceptWrites(auth, 'deleteUser'),
-  ];
-  const [result] = await Promise.allSettled([deleteAccount(patient)]);
-  restorers.forEach(restoreMethod => restoreMethod());
-  return result.status === 'rejected';
 }
 
 describe('authorization', () => {
@@ -134,8 +100,23 @@ describe('orders', () => {
 });
 
 describe('personal data', () => {
-  it('is found by the scan before deletion', async () => {
-    const paths = await findTraces([await createPatientWithHistory()]);
+  let patient: PatientWithHistory;
+  let otherPatient: PatientWithHistory;
+  let documentsBefore: ScannedDocument[];
+  let documentsAfter: ScannedDocument[];
+
+  beforeAll(async () => {
+    [patient, otherPatient] = await Promise.all([
+      createPatientWithHistory(),
+      createPatientWithHistory(),
+    ]);
+    documentsBefore = await scanFirestore();
+    await deleteAccount(patient);
+    documentsAfter = await scanFirestore();
+  });
+
+  it('is found by the scan before deletion', () => {
+    const paths = findPathsContaining(documentsBefore, patient.personalTexts);
 
     expect(new Set(paths.map(path => path.split('/')[0]))).toEqual(
       new Set([
@@ -151,56 +132,59 @@ describe('personal data', () => {
     );
   });
 
-  it('is nowhere in Firestore or Auth after deletion', async () => {
-    const patient = await createPatientWithHistory([
-      'delivered',
-      'rejected',
-      'in_review',
-    ]);
+  it('is nowhere in Firestore after deletion', () => {
+    expect(findPathsContaining(documentsAfter, patient.personalTexts)).toEqual(
+      [],
+    );
+  });
 
-    await deleteAccount(patient);
-
-    expect(await findTraces([patient])).toEqual([]);
+  it('is not in Auth after deletion', async () => {
     expect(await findAuthUser(auth, { uid: patient.uid })).toBeNull();
   });
 
-  it('of another patient is untouched', async () => {
-    const otherPatient = await createPatientWithHistory();
-    const expectedPaths = await findTraces([otherPatient]);
-
-    await deleteAccount(await createPatientWithHistory());
-
-    expect(await findTraces([otherPatient])).toEqual(expectedPaths);
+  it('of another patient is untouched', () => {
+    expect(
+      findPathsContaining(documentsAfter, otherPatient.personalTexts),
+    ).toEqual(findPathsContaining(documentsBefore, otherPatient.personalTexts));
   });
 });
 
-describe('an interrupted deletion', () => {
-  it('completes on retry, whichever write it stopped at', async () => {
-    const patients: PatientWithHistory[] = [];
-    let wasInterrupted = true;
-    while (wasInterrupted) {
-      const patient = await createPatientWithHistory(['in_review']);
-      patients.push(patient);
-      wasInterrupted = await interruptDeletion(patient, patients.length);
-      await deleteAccount(patient);
-    }
+describe('a deleted uid', () => {
+  it('cannot be registered again', async () => {
+    const patient = await createTestPatient();
+    const { uid, email, name } = patient;
+    await deleteAccount(patient);
+    await auth.createUser({ uid, email });
 
-    const { users } = await auth.getUsers(patients.map(({ uid }) => ({ uid })));
-    expect(patients.length).toBeGreaterThan(10);
-    expect(await findTraces(patients)).toEqual([]);
-    expect(users).toEqual([]);
-  }, 180_000);
-
-  it('is completed by the scheduled job', async () => {
-    const patient = await createPatientWithHistory();
-    await interruptDeletion(patient, 2);
-
-    await resumeAccountDeletions({
-      ...server.dependencies,
-      clock: new FakeClock(Date.now() + 11 * MINUTE_MS),
+    const response = registerPatient(server.dependencies, {
+      uid,
+      name,
+      dateOfBirth: '1980-02-29',
+      phone: '07700 900456',
+      address: { line1: '1 High Street', town: 'London', postcode: 'N5 1AA' },
+      gatewayCustomerId: 'customer',
+      firstOrder: {
+        treatmentSku: 'TREATMENT-4W',
+        checkIn: SAMPLE_CHECK_IN,
+        paymentId: 'website-payment',
+      },
     });
 
-    expect(await findTraces([patient])).toEqual([]);
+    await expectRefusal(response, 'forbidden');
+  });
+
+  it('gets no push token from a call that had passed its access check', async () => {
+    const patient = await createTestPatient();
+    await deleteAccount(patient);
+
+    await expectRefusal(
+      savePushToken(firestore, {
+        token: patient.uid,
+        userId: patient.uid,
+        registeredAt: 1,
+      }),
+      'account_inactive',
+    );
   });
 });
 

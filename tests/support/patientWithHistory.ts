@@ -8,6 +8,7 @@ import {
   setNextOrderDateCallable,
   type OrderStatus,
 } from '@sorrel/domain';
+import { hashText } from '../../functions/src/core/hashText';
 import { refreshThread } from '../../functions/src/messages/refreshThread';
 import { createTestMessage } from './testMessages';
 import { createTestOrder } from './testOrders';
@@ -16,7 +17,9 @@ import { createTestServer } from './testServer';
 import { createTestPatient, createTestStaff, type TestUser } from './testUsers';
 
 export interface PatientWithHistory extends TestUser {
-  /** The uid, the email, and a marker in the name, address and all free text. */
+  /** A unique text in the name, the address and all free text. */
+  marker: string;
+  /** The uid, the email, its hash and the marker. */
   personalTexts: string[];
 }
 
@@ -24,8 +27,30 @@ const server = createTestServer();
 const { firestore } = server.dependencies;
 
 /** Creates a patient who has used every feature that stores data on the server. */
-export async function createPatientWithHistory(
-  orderStatuses: OrderStatus[] = ['delivered'],
+export async function createPatientWithHistory(): Promise<PatientWithHistory> {
+  const patient = await createPatientWithOrders([
+    'delivered',
+    'rejected',
+    'in_review',
+  ]);
+  await addPharmacyContact(patient, patient.marker);
+  return patient;
+}
+
+/**
+ * Creates a patient with data for every step of a deletion. The thread has no
+ * messages, because their triggers hold locks in the emulator for seconds.
+ */
+export async function createPatientWithShortHistory(): Promise<PatientWithHistory> {
+  const patient = await createPatientWithOrders(['in_review']);
+  await firestore
+    .doc(`threads/${patient.uid}`)
+    .set({ patientName: patient.name });
+  return patient;
+}
+
+async function createPatientWithOrders(
+  orderStatuses: OrderStatus[],
 ): Promise<PatientWithHistory> {
   const marker = randomUUID().replaceAll('-', '').slice(0, 20);
   const patient = await createTestPatient({ name: `Alex ${marker}` });
@@ -33,7 +58,6 @@ export async function createPatientWithHistory(
   for (const status of orderStatuses) {
     await createPersonalOrder(patient, status, marker);
   }
-  await addPharmacyContact(patient, marker);
   await server.call(registerPushTokenCallable, patient, {
     token: `token-${marker}`,
   });
@@ -43,7 +67,16 @@ export async function createPatientWithHistory(
     { email: patient.email },
     randomUUID(),
   );
-  return { ...patient, personalTexts: [patient.uid, patient.email, marker] };
+  return {
+    ...patient,
+    marker,
+    personalTexts: [
+      patient.uid,
+      patient.email,
+      hashText(patient.email),
+      marker,
+    ],
+  };
 }
 
 async function writeSyncedRecords(

@@ -9,13 +9,14 @@ const queryResponseSchema = v.array(
   v.object({ document: v.looseObject({ name: v.string() }) }),
 );
 
-/**
- * Returns the path of every document, in any collection, whose path or fields
- * contain one of `texts` in any letter case.
- */
-export async function findDocumentsContaining(
-  texts: string[],
-): Promise<string[]> {
+export interface ScannedDocument {
+  path: string;
+  /** The path and the fields, as lower-case JSON. */
+  content: string;
+}
+
+/** Reads every document of every collection, which is slow: reuse the result. */
+export async function scanFirestore(): Promise<ScannedDocument[]> {
   // Only the REST API offers a query without a collection id.
   const origin = getLoopbackUrl(readPorts().firestore);
   const response = await fetch(`${origin}/v1/${DOCUMENTS_PATH}:runQuery`, {
@@ -27,9 +28,21 @@ export async function findDocumentsContaining(
   });
   return v
     .parse(queryResponseSchema, await response.json())
-    .filter(({ document }) => {
-      const content = JSON.stringify(document).toLowerCase();
-      return texts.some(text => content.includes(text.toLowerCase()));
-    })
-    .map(({ document }) => document.name.slice(DOCUMENTS_PATH.length + 1));
+    .map(({ document }) => ({
+      path: document.name.slice(DOCUMENTS_PATH.length + 1),
+      content: JSON.stringify(document).toLowerCase(),
+    }));
+}
+
+/** Matches `texts` in any letter case. */
+export function findPathsContaining(
+  documents: ScannedDocument[],
+  texts: string[],
+): string[] {
+  const lowerCaseTexts = texts.map(text => text.toLowerCase());
+  return documents
+    .filter(({ content }) =>
+      lowerCaseTexts.some(text => content.includes(text)),
+    )
+    .map(({ path }) => path);
 }

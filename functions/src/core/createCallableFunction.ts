@@ -7,6 +7,7 @@ import type {
 } from 'firebase-functions/https';
 import type { ServerDependencies } from '../dependencies';
 import type { Caller, Endpoint } from './endpoint';
+import { getPeerAddress } from './getPeerAddress';
 import { toHttpsError } from './toHttpsError';
 
 export function createCallableFunction(
@@ -18,7 +19,7 @@ export function createCallableFunction(
     try {
       return await endpoint.run(dependencies, {
         caller: getCaller(request),
-        ipAddress: getIpAddress(request),
+        ipAddress: getPeerAddress(request.rawRequest.get('x-forwarded-for')),
         data: request.data,
       });
     } catch (error) {
@@ -32,13 +33,4 @@ function getCaller({ auth }: CallableRequest<unknown>): Caller | null {
     return null;
   }
   return { uid: auth.uid, authTimeMs: auth.token.auth_time * 1000 };
-}
-
-/**
- * Google's front end appends the peer address to X-Forwarded-For. Earlier
- * entries come from the client and can be forged.
- */
-function getIpAddress({ rawRequest }: CallableRequest<unknown>): string {
-  const peerAddress = rawRequest.get('x-forwarded-for')?.split(',').pop();
-  return peerAddress?.trim() ?? 'unknown';
 }

@@ -3,6 +3,7 @@ import { CallableError, createSearchTokens } from '@sorrel/domain';
 import type { Order, Product } from '@sorrel/domain';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { isAccountDeleted } from '../accountDeletion/deletedAccounts';
 import { appendAuditEvent, WEBSITE_ACTOR } from '../core/auditLog';
 import { getAccounts, getStaff } from '../core/collections';
 import { findAuthUser } from '../core/findAuthUser';
@@ -30,6 +31,14 @@ export async function registerPatient(
     throw new CallableError(
       'forbidden',
       'uid belongs to a staff member',
+      'uid',
+    );
+  }
+  // A phone wipes a deleted uid's photos whenever that uid is signed out.
+  if (await isAccountDeleted(firestore, uid)) {
+    throw new CallableError(
+      'forbidden',
+      'uid belongs to a deleted account',
       'uid',
     );
   }

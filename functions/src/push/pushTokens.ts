@@ -4,7 +4,8 @@ import type {
   Firestore,
 } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import { getTypedCollection } from '../core/collections';
+import { getAccounts, getTypedCollection } from '../core/collections';
+import { requireActiveAccount } from '../core/endpoint';
 import { hashText } from '../core/hashText';
 
 const MAX_TOKENS_PER_USER = 10;
@@ -53,7 +54,17 @@ export async function savePushToken(
   firestore: Firestore,
   pushToken: PushToken,
 ): Promise<void> {
-  await getPushTokenReference(firestore, pushToken.token).set(pushToken);
+  await firestore.runTransaction(async transaction => {
+    // A deletion may have started since the endpoint checked the account.
+    const account = await transaction.get(
+      getAccounts(firestore).doc(pushToken.userId),
+    );
+    requireActiveAccount(account.data());
+    transaction.set(
+      getPushTokenReference(firestore, pushToken.token),
+      pushToken,
+    );
+  });
   const tokens = await listPushTokens(firestore, pushToken.userId);
   await Promise.all(
     tokens

@@ -1,6 +1,7 @@
 import { isIPv6 } from 'node:net';
 import { CallableError, HOUR_MS } from '@sorrel/domain';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { PublicContext } from '../core/endpoint';
 import { hashText } from '../core/hashText';
 
@@ -10,20 +11,33 @@ const MAX_CALLS_PER_HOUR = { requestSignInCode: 60, verifySignInCode: 120 };
 const IPV6_GROUP_COUNT = 8;
 const IPV6_PREFIX_GROUP_COUNT = 4;
 
+export type RateLimitedFunctionName = keyof typeof MAX_CALLS_PER_HOUR;
+
+/** Returns the counter of ipAddress's network for the clock hour of nowMs. */
+export function getCallCounter(
+  firestore: Firestore,
+  functionName: RateLimitedFunctionName,
+  ipAddress: string,
+  nowMs: number,
+): DocumentReference {
+  const hourIndex = Math.floor(nowMs / HOUR_MS);
+  return firestore
+    .collection('rateLimits')
+    .doc(hashText(`${functionName} ${hourIndex} ${getNetworkId(ipAddress)}`));
+}
+
 /** Counts the call, and throws rate_limited if its network exceeded the limit. */
 export async function enforceCallerRateLimit(
   { firestore, clock, ipAddress }: PublicContext,
-  functionName: keyof typeof MAX_CALLS_PER_HOUR,
+  functionName: RateLimitedFunctionName,
 ): Promise<void> {
-  const hourIndex = Math.floor(clock.getNowMs() / HOUR_MS);
-  const counter = firestore
-    .collection('rateLimits')
-    .doc(hashText(`${functionName} ${hourIndex} ${getNetworkId(ipAddress)}`));
+  const nowMs = clock.getNowMs();
+  const counter = getCallCounter(firestore, functionName, ipAddress, nowMs);
   // Incrementing before reading needs no transaction: a race only overcounts.
   await counter.set(
     {
       callCount: FieldValue.increment(1),
-      deleteAt: Timestamp.fromMillis((hourIndex + 1) * HOUR_MS),
+      deleteAt: Timestamp.fromMillis(nowMs + HOUR_MS),
     },
     { merge: true },
   );
