@@ -1,4 +1,4 @@
-interface Attribution {
+export interface Attribution {
   title: string;
   notice: string;
   links: { label: string; url: string }[];

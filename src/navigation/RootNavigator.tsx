@@ -19,6 +19,8 @@ import { PhotoCameraScreen } from '../screens/photos/PhotoCameraScreen';
 import { PhotoFormScreen } from '../screens/photos/PhotoFormScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { WeighInFormScreen } from '../screens/progress/WeighInFormScreen';
+import { LibrariesScreen } from '../screens/settings/LibrariesScreen';
+import { LibraryNoticeScreen } from '../screens/settings/LibraryNoticeScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -62,6 +64,8 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="YourData" component={YourDataScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="Libraries" component={LibrariesScreen} />
+      <Stack.Screen name="LibraryNotice" component={LibraryNoticeScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="MedicalHelp" component={MedicalHelpScreen} />
     </Stack.Navigator>

@@ -92,6 +92,8 @@ export type RootStackParamList = {
   Notifications: undefined;
   YourData: undefined;
   Licenses: undefined;
+  Libraries: undefined;
+  LibraryNotice: { name: string; license: string | null; text: string | null };
   DeleteAccount: undefined;
   MedicalHelp: undefined;
 };

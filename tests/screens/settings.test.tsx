@@ -172,3 +172,15 @@ it('applies the saved appearance before the splash hides', async () => {
 
   expect(schemesAtHide).toEqual(['dark']);
 });
+
+it("shows a library's license text", async () => {
+  await renderSettings();
+  await pressButton(/Data sources and licences/);
+  await pressButton(/Open-source software/);
+
+  await pressButton(/@babel\/runtime/);
+
+  expect(
+    await screen.findByText(/Permission is hereby granted/),
+  ).toBeOnTheScreen();
+});

@@ -54,6 +54,12 @@ test('Settings', async ({ page }) => {
   await clickText(page, 'Stay signed in');
   await clickText(page, 'Data sources and licences');
   await captureText(page, 'Branded products', 'licenses');
+  await page.getByText('Open-source software').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings/licenses-bottom');
+  await clickText(page, 'Open-source software');
+  await captureText(page, '@babel/runtime', 'libraries');
+  await clickText(page, '@babel/runtime');
+  await captureText(page, 'Permission is hereby granted', 'library-notice');
 });
 
 test('Settings offline and without biometrics', async ({ page }) => {

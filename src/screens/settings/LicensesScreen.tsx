@@ -1,40 +1,28 @@
 import type { ReactNode } from 'react';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { CardHeader } from '../../components/CardHeader';
-import { Column } from '../../components/Column';
-import { Row } from '../../components/Row';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { TextLink } from '../../components/TextLink';
+import { AttributionCard } from '../../components/settings/AttributionCard';
 import { ATTRIBUTIONS } from '../../constants/attributions';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import type { RootScreenProps } from '../../navigation/routes';
 
-export function LicensesScreen(): ReactNode {
-  const openLink = useOpenLink();
+export function LicensesScreen({
+  navigation,
+}: RootScreenProps<'Licenses'>): ReactNode {
   return (
     <ScrollScreen header={<ScreenHeader title="Sources and licences" />}>
-      {ATTRIBUTIONS.map(({ title, notice, links }) => (
-        <Card key={title}>
-          <Column gap="xs">
-            <CardHeader title={title} />
-            <AppText variant="caption" color="textMuted">
-              {notice}
-            </AppText>
-          </Column>
-          <Row canWrap gap="lg">
-            {links.map(({ label, url }) => (
-              <TextLink
-                key={url}
-                role="link"
-                variant="caption"
-                label={label}
-                onPress={() => openLink(url, "We couldn't open that page.")}
-              />
-            ))}
-          </Row>
-        </Card>
+      {ATTRIBUTIONS.map(attribution => (
+        <AttributionCard key={attribution.title} {...attribution} />
       ))}
+      <ListCard>
+        <ListRow
+          icon="code-tags"
+          title="Open-source software"
+          subtitle="The libraries that Sorrel is built with"
+          onPress={() => navigation.navigate('Libraries')}
+        />
+      </ListCard>
     </ScrollScreen>
   );
 }
