@@ -6,6 +6,7 @@ import { AppLockContext, ContentHiddenContext } from '../context/LockContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { createThemedStyles } from '../helpers/createThemedStyles';
+import { useLockSettingCopy } from '../hooks/lock/useLockSettingCopy';
 import { useProfile } from '../hooks/sync/useProfile';
 import { AppLock } from '../lock/AppLock';
 
@@ -19,6 +20,7 @@ export function LockGuard({ children }: { children: ReactNode }): ReactNode {
   const session = useSession();
   const [appLock] = useState(() => new AppLock(services, session));
   useEffect(() => appLock.startMonitoring(), [appLock]);
+  useLockSettingCopy();
 
   const { isInitialized, isAuthenticated, isAppActive } = useStore(
     appLock.store,

@@ -3,6 +3,9 @@ import type { KeyValueStorage } from '../platform/keyValueStorage';
 
 const FORMAT_VERSION = 1;
 
+/** The accounts wiped since launch. Their pending tasks can still try to write. */
+const wipedUserIds = new WeakMap<KeyValueStorage, Set<string>>();
+
 export interface ReadResult<T> {
   /** The valid values by name. A missing value is in neither field. */
   values: Map<string, T>;
@@ -21,11 +24,12 @@ async function listKeys(
   return keys.filter(key => key.startsWith(prefix));
 }
 
-/** Removes every value of userId, in every format version. */
+/** Removes every value of userId, in every format version, and discards its later writes. */
 export async function wipeAccountStorage(
   storage: KeyValueStorage,
   userId: string,
 ): Promise<void> {
+  wipedUserIds.set(storage, new Set(wipedUserIds.get(storage)).add(userId));
   await storage.removeMany(await listKeys(storage, getAccountPrefix(userId)));
 }
 
@@ -35,7 +39,7 @@ export class AccountStorage {
 
   constructor(
     private readonly storage: KeyValueStorage,
-    userId: string,
+    private readonly userId: string,
   ) {
     this.prefix = `${getAccountPrefix(userId)}v${FORMAT_VERSION}/`;
   }
@@ -73,6 +77,9 @@ export class AccountStorage {
 
   /** Writes every value in one storage call. */
   writeValues(valuesByName: ReadonlyMap<string, unknown>): Promise<void> {
+    if (wipedUserIds.get(this.storage)?.has(this.userId)) {
+      return Promise.resolve();
+    }
     const entries: Record<string, string> = {};
     for (const [name, value] of valuesByName) {
       entries[this.prefix + name] = JSON.stringify(value);

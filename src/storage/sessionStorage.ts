@@ -8,7 +8,7 @@ const sessionSchema = v.object({
   userId: v.string(),
   email: v.string(),
   name: v.string(),
-  /** The profile's value at sign-in. It applies until the profile is pulled. */
+  /** A copy of the profile's value, for when the stored profile is missing or corrupt. */
   faceLockEnabled: v.boolean(),
 });
 export type Session = v.InferOutput<typeof sessionSchema>;
@@ -34,6 +34,20 @@ export async function saveSession(
     isDeleted: false,
   });
   await secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
+}
+
+/** Does nothing when no session is stored. */
+export async function saveSessionLockSetting(
+  services: PlatformServices,
+  faceLockEnabled: boolean,
+): Promise<void> {
+  const session = await readSession(services);
+  if (session !== null && session.faceLockEnabled !== faceLockEnabled) {
+    await services.secureStorage.setItem(
+      SESSION_KEY,
+      JSON.stringify({ ...session, faceLockEnabled }),
+    );
+  }
 }
 
 export function removeSession({

@@ -48,3 +48,12 @@ it('wipes every format version of one account and no other account', async () =>
     'sorrel/accounts/alexa/v1/values/draft',
   ]);
 });
+
+it('discards a write that a pending task makes after the wipe', async () => {
+  const draftStore = createDraftStore('alex');
+  await wipeAccountStorage(storage, 'alex');
+
+  await draftStore.writeValue('Late');
+
+  expect(await storage.getAllKeys()).toEqual([]);
+});

@@ -1,5 +1,9 @@
-import { deleteAccountCallable } from '@sorrel/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { createFakePlatform } from '../../dev/fakes/fakePlatform';
+import { retryOnEmulatorFault } from '../../dev/functions/retryOnEmulatorFault';
+import { LOOPBACK_HOST } from '../../dev/ports';
+import { deleteAccount } from '../../functions/src/accountDeletion/deleteAccount';
+import { saveLocalAccount } from '../../src/storage/localAccounts';
 import {
   findDeletionNotice,
   openDeleteAccount,
@@ -22,21 +26,22 @@ const server = createTestServer();
 
 afterEach(() => jest.restoreAllMocks());
 
-/**
- * Retries as the app does. The Firestore emulator fails a write once if a
- * closed stream had a listener on the document that the rules now deny.
- */
-function deleteOnOtherPhone(patient: TestUser) {
-  const deleteAccount = () => server.call(deleteAccountCallable, patient, {});
-  return deleteAccount().catch(deleteAccount);
+function deleteOnOtherPhone({ uid }: TestUser) {
+  return retryOnEmulatorFault(() =>
+    deleteAccount({
+      ...server.dependencies,
+      caller: { uid, authTimeMs: Date.now() },
+      ipAddress: LOOPBACK_HOST,
+    }),
+  );
 }
 
-function failDeletionRequests() {
+function failFunctionCalls(functionName: string) {
   const sendRequest = global.fetch;
   return jest
     .spyOn(global, 'fetch')
     .mockImplementation((url, options) =>
-      String(url).endsWith('/deleteAccount')
+      String(url).endsWith(`/${functionName}`)
         ? Promise.reject(new TypeError('Network request failed'))
         : sendRequest(url, options),
     );
@@ -95,7 +100,7 @@ describe('the Delete account screen', () => {
     await pressButton('Email me a code');
     await screen.findByLabelText('6-digit code');
     fillField('6-digit code', await fetchNewestCode(patient.email));
-    const fetchSpy = failDeletionRequests();
+    const fetchSpy = failFunctionCalls('deleteAccount');
     await pressButton('Delete my account');
     await screen.findByText(/We couldn't finish deleting your account/);
     fetchSpy.mockRestore();
@@ -104,6 +109,23 @@ describe('the Delete account screen', () => {
 
     expect(await findDeletionNotice()).toBeOnTheScreen();
   });
+});
+
+it("resumes an interrupted wipe although another account's check fails", async () => {
+  const platform = createFakePlatform();
+  const { keyValueStorage, photoStore } = platform;
+  await saveLocalAccount(keyValueStorage, { userId: 'alex', isDeleted: false });
+  await saveLocalAccount(keyValueStorage, { userId: 'nina', isDeleted: true });
+  await photoStore.savePhoto(
+    { userId: 'nina', photoId: TEST_PHOTO_ID },
+    'file:///photo.jpg',
+  );
+  failFunctionCalls('checkAccountDeletion');
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+
+  await renderApp({ platform });
+
+  await waitFor(() => expect(photoStore.listPhotoIds('nina')).toEqual([]));
 });
 
 describe('a second phone', () => {

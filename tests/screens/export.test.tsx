@@ -1,5 +1,11 @@
 import { MESSAGE_PAGE_SIZE } from '@sorrel/domain';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import {
   createFakePlatform,
@@ -8,6 +14,7 @@ import {
 import { writeMessages } from '../../dev/seed/messageDocuments';
 import { writeSeedRecords } from '../../dev/seed/writeSeedRecords';
 import { ORDER_PAGE_SIZE } from '../../src/services/order.service';
+import { renderUnlockedApp } from '../support/lockActions';
 import {
   renderSettings,
   signOutFromSettings,
@@ -141,4 +148,22 @@ it('deletes the exported file at sign-out', async () => {
   await signOutFromSettings();
 
   expect(platform.fileSharer.getLastSharedFile()).toBeNull();
+});
+
+it('holds the share sheet while the lock overlay hides the content', async () => {
+  const { platform } = await renderUnlockedApp();
+  const { appLifecycle, fileSharer } = platform;
+  await pressButton('Settings');
+  await pressButton(/Your data/);
+
+  fireEvent.press(screen.getByText('Food diary'));
+  act(() => appLifecycle.setState('background'));
+  await screen.findByText(/Preparing your file/, { hidden: true });
+  await waitForElementToBeRemoved(() =>
+    screen.queryByText(/Preparing your file/, { hidden: true }),
+  );
+
+  expect(fileSharer.getLastSharedFile()).toBeNull();
+  await act(async () => appLifecycle.setState('active'));
+  expect(fileSharer.getLastSharedFile()).not.toBeNull();
 });

@@ -4,12 +4,12 @@ import {
   createFakePlatform,
   type FakePlatform,
 } from '../../dev/fakes/fakePlatform';
-import { renderApp } from '../support/renderApp';
 import {
-  findSwitch,
-  pressSwitch,
-  renderSettings,
-} from '../support/settingsActions';
+  LOCK_TITLE,
+  renderLockedApp,
+  renderUnlockedApp,
+} from '../support/lockActions';
+import { renderApp } from '../support/renderApp';
 import {
   findTodayTab,
   pressButton,
@@ -18,22 +18,6 @@ import {
 } from '../support/signInActions';
 import { createTestMessage, listServerMessages } from '../support/testMessages';
 import { createPatientWithLock } from '../support/testProfiles';
-
-const LOCK_TITLE = 'Sorrel is locked';
-const LOCK_SWITCH = /^Lock with/;
-
-async function renderLockedApp(platform = createFakePlatform()) {
-  const patient = await createPatientWithLock();
-  await renderApp({ patient, platform });
-  return { patient, platform };
-}
-
-async function renderUnlockedApp() {
-  const app = await renderLockedApp();
-  await pressButton('Unlock');
-  await findTodayTab();
-  return app;
-}
 
 async function resumeAfter(
   { appLifecycle, clock }: FakePlatform,
@@ -216,59 +200,5 @@ describe('unlocking', () => {
     await submitCredentials(patient);
 
     expect(await findTodayTab()).toBeOnTheScreen();
-  });
-});
-
-describe('the toggle', () => {
-  it('locks the next cold start after it is turned on offline', async () => {
-    const { platform } = await renderSettings();
-    await act(async () => platform.networkMonitor.setOnline(false));
-
-    await pressSwitch(LOCK_SWITCH);
-    await findSwitch(LOCK_SWITCH, true);
-    await renderApp({ platform });
-
-    expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
-  });
-
-  it('stops locking after it is turned off', async () => {
-    const { platform } = await renderUnlockedApp();
-    await pressButton('Settings');
-
-    await pressSwitch(LOCK_SWITCH);
-    await findSwitch(LOCK_SWITCH, false);
-    await renderApp({ platform });
-
-    expect(await findTodayTab()).toBeOnTheScreen();
-  });
-
-  it('stays off after a failed prompt', async () => {
-    const { platform } = await renderSettings();
-    platform.biometricAuthenticator.setBiometricResult('failed');
-
-    await pressSwitch(LOCK_SWITCH);
-
-    await screen.findByText(/the lock is still off/);
-    expect(await findSwitch(LOCK_SWITCH)).not.toBeChecked();
-  });
-
-  it('stays on after a failed prompt', async () => {
-    const { platform } = await renderUnlockedApp();
-    await pressButton('Settings');
-    platform.biometricAuthenticator.setBiometricResult('failed');
-
-    await pressSwitch(LOCK_SWITCH);
-
-    await screen.findByText(/the lock is still on/);
-    expect(await findSwitch(LOCK_SWITCH)).toBeChecked();
-  });
-
-  it('is disabled and explained without enrolled biometrics', async () => {
-    const platform = createFakePlatform();
-    platform.biometricAuthenticator.setCapabilities({ biometryType: null });
-
-    await renderSettings({ platform });
-
-    expect(await findSwitch(/First set one up/)).toBeDisabled();
   });
 });

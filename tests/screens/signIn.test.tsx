@@ -16,6 +16,7 @@ import {
 } from '../support/testUsers';
 
 const NO_ACCOUNT = 'No account — start on our website';
+const AUTH_EMULATOR_URL = `${getLoopbackUrl(readPorts().auth)}/emulator/v1/projects/${EMULATOR_PROJECT_ID}`;
 
 async function requestPasswordReset(email: string) {
   fillField('Email', email);
@@ -24,14 +25,18 @@ async function requestPasswordReset(email: string) {
 }
 
 async function listAuthEmails(): Promise<unknown> {
-  const origin = getLoopbackUrl(readPorts().auth);
-  const response = await fetch(
-    `${origin}/emulator/v1/projects/${EMULATOR_PROJECT_ID}/oobCodes`,
-  );
-  return response.json();
+  return (await fetch(`${AUTH_EMULATOR_URL}/oobCodes`)).json();
 }
 
-afterEach(() => jest.restoreAllMocks());
+async function setEnumerationProtection(isEnabled: boolean) {
+  await fetch(`${AUTH_EMULATOR_URL}/config`, {
+    method: 'PATCH',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({
+      emailPrivacyConfig: { enableImprovedEmailPrivacy: isEnabled },
+    }),
+  });
+}
 
 describe('password sign-in', () => {
   it('opens Today for an address typed with capitals and spaces', async () => {
@@ -78,29 +83,6 @@ describe('password sign-in', () => {
     expect(await screen.findByText(NO_ACCOUNT)).toBeOnTheScreen();
   });
 
-  it('shows both texts when Firebase hides whether the address exists', async () => {
-    await renderApp();
-    // Email enumeration protection is a project setting, which other tests share.
-    jest
-      .spyOn(global, 'fetch')
-      .mockResolvedValueOnce(
-        Response.json(
-          { error: { message: 'INVALID_LOGIN_CREDENTIALS' } },
-          { status: 400 },
-        ),
-      );
-
-    await submitCredentials({
-      email: 'alex@example.com',
-      password: 'wrong-password',
-    });
-
-    expect(
-      await screen.findByText('Wrong email or password'),
-    ).toBeOnTheScreen();
-    expect(screen.getByText(NO_ACCOUNT)).toBeOnTheScreen();
-  });
-
   it.each([
     [
       'a staff member',
@@ -138,6 +120,28 @@ describe('password sign-in', () => {
     );
 
     expect(platform.linkOpener.openedUrls).toEqual([TEST_WEBSITE_URL]);
+  });
+});
+
+// The setting applies to the whole emulator. Only this file asserts that one of
+// the two texts is absent, so test files that run in parallel pass either way.
+describe('with email enumeration protection, as in production', () => {
+  beforeAll(() => setEnumerationProtection(true));
+  afterAll(() => setEnumerationProtection(false));
+
+  it.each([
+    ['a wrong password', { password: 'wrong-password' }],
+    ['an unknown address', { email: 'unknown@example.com' }],
+  ])('shows both texts for %s', async (_name, overrides) => {
+    const patient = await createTestPatient();
+    await renderApp();
+
+    await submitCredentials({ ...patient, ...overrides });
+
+    expect(
+      await screen.findByText('Wrong email or password'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(NO_ACCOUNT)).toBeOnTheScreen();
   });
 });
 

@@ -18,8 +18,6 @@ import {
 } from '../../services/authError';
 import { saveLocalAccount } from '../../storage/localAccounts';
 
-const MAX_RETRY_COUNT = 2;
-
 interface AccountDeletion {
   control: Control<DeletionForm>;
   /** An error that belongs to no field. */
@@ -44,10 +42,6 @@ export function useAccountDeletion(): AccountDeletion {
 
   const deletion = useMutation({
     mutationFn: () => deleteAccount(firebase),
-    // The function is idempotent, and a half-deleted account is unusable.
-    retry: (retryCount, error) =>
-      retryCount < MAX_RETRY_COUNT &&
-      getAuthErrorReason(error) === 'unreachable',
     onSuccess: async () => {
       // If this write fails, the wipe asks the server instead.
       await saveLocalAccount(keyValueStorage, {

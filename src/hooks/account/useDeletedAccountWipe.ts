@@ -31,21 +31,25 @@ export function useDeletedAccountWipe({
   const isAppActive = useIsAppActive();
 
   useEffect(() => {
+    async function wipeIfDeleted(account: LocalAccount): Promise<void> {
+      const canCallServer = isOnline && isAppActive;
+      if (await isDeletionConfirmed(services, account, canCallServer)) {
+        await wipeLocalAccount(services, account.userId);
+        onWiped(account.userId);
+      }
+    }
+
     async function wipeDeletedAccounts(): Promise<void> {
       for (const account of await listLocalAccounts(services.keyValueStorage)) {
-        if (
-          account.userId !== signedInUserId &&
-          (await isDeletionConfirmed(
-            services,
-            account,
-            isOnline && isAppActive,
-          ))
-        ) {
-          await wipeLocalAccount(services, account.userId);
-          onWiped(account.userId);
+        if (account.userId !== signedInUserId) {
+          // Not awaited: one account's failed check must not block another's wipe.
+          wipeIfDeleted(account).catch(error =>
+            logFailure('wipeIfDeleted', error),
+          );
         }
       }
     }
+
     if (isEnabled) {
       wipeDeletedAccounts().catch(error =>
         logFailure('wipeDeletedAccounts', error),

@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useIsContentHidden } from '../../context/LockContext';
 import { useServices } from '../../context/ServicesContext';
 import { useUserId } from '../../context/SessionContext';
 import { useSyncEngine } from '../../context/SyncContext';
@@ -7,7 +9,11 @@ import {
   createExportFile,
   type ExportKind,
 } from '../../export/createExportFile';
-import type { SharedFile } from '../../platform/fileSharer';
+
+const FETCH_FAILURE_MESSAGE =
+  "We couldn't fetch your data. Check your connection, then try again.";
+const SHARE_FAILURE_MESSAGE =
+  "We couldn't share your file. Check that your phone has free space, then try again.";
 
 interface DataExport {
   /** The export whose file is being prepared. */
@@ -25,32 +31,28 @@ export function useDataExport(): DataExport {
       createExportFile(kind, { services, syncEngine, userId }),
   });
 
-  function showError(message: string): void {
-    showToast({ isError: true, message });
-  }
+  const { data: file, reset: discardFile } = mutation;
+  const isContentHidden = useIsContentHidden();
 
-  function shareFile(file: SharedFile): void {
-    services.fileSharer
-      .shareFile(file)
-      .catch(() =>
-        showError(
-          "We couldn't share your file. Check that your phone has free space, then try again.",
-        ),
-      );
-  }
+  // The share sheet is a native window, which would open above the lock overlay.
+  useEffect(() => {
+    if (file !== undefined && !isContentHidden) {
+      discardFile();
+      services.fileSharer
+        .shareFile(file)
+        .catch(() =>
+          showToast({ isError: true, message: SHARE_FAILURE_MESSAGE }),
+        );
+    }
+  }, [file, isContentHidden, discardFile, services, showToast]);
 
   function startExport(kind: ExportKind): void {
-    if (mutation.isPending) {
-      return;
+    if (!mutation.isPending) {
+      mutation.mutate(kind, {
+        onError: () =>
+          showToast({ isError: true, message: FETCH_FAILURE_MESSAGE }),
+      });
     }
-    // These callbacks do not run after an unmount, so no share sheet opens after a sign-out.
-    mutation.mutate(kind, {
-      onSuccess: shareFile,
-      onError: () =>
-        showError(
-          "We couldn't fetch your data. Check your connection, then try again.",
-        ),
-    });
   }
 
   return {
