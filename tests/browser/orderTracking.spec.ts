@@ -1,4 +1,6 @@
+import { formatTrackingNumber } from '@sorrel/domain';
 import { createTestOrder, readServerOrder } from '../support/testOrders';
+import { createTestTrackingNumber } from '../support/testTracking';
 import { createTestPatient, createTestStaff } from '../support/testUsers';
 import { openBackoffice } from './support/backoffice';
 import { expect, test } from './support/fixtures';
@@ -10,6 +12,7 @@ test('acceptance 10: a dispatch in the back office shows the stage and a copyabl
 }) => {
   const patient = await createTestPatient();
   const order = await createTestOrder(patient, 'approved');
+  const trackingNumber = createTestTrackingNumber();
   await openPreview(page, patient);
   await page.getByRole('tab', { name: 'Orders' }).click();
   await expect(page.getByText('Being packed')).toBeVisible();
@@ -20,7 +23,7 @@ test('acceptance 10: a dispatch in the back office shows the stage and a copyabl
     `/dispatch/${order.id}`,
   );
 
-  await staffPage.getByLabel('Tracking number').fill('rb 1234 5678 5gb');
+  await staffPage.getByLabel('Tracking number').fill(trackingNumber);
   await staffPage.getByRole('button', { name: /^Dispatch/ }).click();
   // The 5 s start at the status change, after the emulator's cold start.
   await expect
@@ -29,7 +32,9 @@ test('acceptance 10: a dispatch in the back office shows the stage and a copyabl
     })
     .toBe('dispatched');
 
-  await expect(page.getByText('RB 1234 5678 5GB')).toBeVisible({
+  await expect(
+    page.getByText(formatTrackingNumber(trackingNumber)),
+  ).toBeVisible({
     timeout: 5_000,
   });
   await expect(
@@ -38,6 +43,6 @@ test('acceptance 10: a dispatch in the back office shows the stage and a copyabl
   await page.getByRole('button', { name: 'Copy tracking number' }).click();
   const fakes = await getFakePlatform(page);
   expect(await fakes.evaluate(({ clipboard }) => clipboard.copiedText)).toBe(
-    'RB123456785GB',
+    trackingNumber,
   );
 });

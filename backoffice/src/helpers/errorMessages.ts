@@ -23,6 +23,8 @@ const MESSAGES_BY_REASON: Partial<Record<CallableErrorReason, string>> = {
   thread_changed:
     "Your reply wasn't sent, because the patient has just written. Read their message, then send again.",
   date_reason_required: 'Give a reason for changing the next order date.',
+  tracking_number_taken:
+    "Another patient's parcel has this tracking number. Check the label.",
   sku_taken: 'Another product already has this SKU.',
   image_type_unsupported: IMAGE_TYPE_MESSAGE,
   image_too_large: IMAGE_SIZE_MESSAGE,

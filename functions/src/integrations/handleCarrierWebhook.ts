@@ -3,10 +3,7 @@ import * as yup from 'yup';
 import { CARRIER_ACTOR } from '../core/auditLog';
 import { parseRequest } from '../core/parseRequest';
 import type { ServerDependencies } from '../dependencies';
-import { getOrders } from '../orders/orderCollection';
-import { markOrderDelivered } from '../orders/shipping';
-
-const MAX_ORDERS_PER_PARCEL = 20;
+import { markOrderDelivered, queryParcelOrders } from '../orders/shipping';
 
 const carrierEventSchema = yup.object({
   carrier: yup.string().oneOf(CARRIERS).required(),
@@ -29,12 +26,10 @@ export async function handleCarrierWebhook(
   if (status !== 'delivered') {
     return { deliveredOrderCount: 0 };
   }
-  const { docs } = await getOrders(dependencies.firestore)
-    .where('trackingNumber', '==', trackingNumber)
-    .where('carrier', '==', carrier)
-    .where('status', '==', 'dispatched')
-    .limit(MAX_ORDERS_PER_PARCEL)
-    .get();
+  const { docs } = await queryParcelOrders(dependencies.firestore, {
+    carrier,
+    trackingNumber,
+  }).get();
   await Promise.all(
     docs.map(({ id }) => markOrderDelivered(dependencies, CARRIER_ACTOR, id)),
   );

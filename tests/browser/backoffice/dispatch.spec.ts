@@ -1,4 +1,6 @@
+import { formatTrackingNumber } from '@sorrel/domain';
 import { readServerOrder } from '../../support/testOrders';
+import { createTestTrackingNumber } from '../../support/testTracking';
 import { getButton, getCard, getField, openNewOrder } from './support/actions';
 import { expect, test } from './support/staffFixtures';
 
@@ -6,8 +8,11 @@ test('dispatches with a normalized tracking number', async ({
   assistantPage: page,
 }) => {
   const order = await openNewOrder(page, '/dispatch', 'approved');
+  const trackingNumber = createTestTrackingNumber();
 
-  await getField(page, 'Tracking number').fill('rb 1234 5678 5gb');
+  await getField(page, 'Tracking number').fill(
+    formatTrackingNumber(trackingNumber).toLowerCase(),
+  );
   await page.keyboard.press('Enter');
 
   await expect(
@@ -16,7 +21,7 @@ test('dispatches with a normalized tracking number', async ({
   expect(await readServerOrder(order.id)).toMatchObject({
     status: 'dispatched',
     carrier: 'royal_mail',
-    trackingNumber: 'RB123456785GB',
+    trackingNumber,
   });
 });
 
@@ -25,7 +30,8 @@ test('dispatches with an unknown tracking format only after confirmation', async
 }) => {
   const order = await openNewOrder(page, '/orders', 'approved');
 
-  await getField(page, 'Tracking number').fill('ABC12345');
+  const trackingNumber = `XYZ${createTestTrackingNumber()}`;
+  await getField(page, 'Tracking number').fill(trackingNumber);
   await getButton(page, 'Dispatch').click();
   await expect(page.getByRole('alert')).toContainText(
     "doesn't look like a number from Royal Mail",
@@ -33,7 +39,7 @@ test('dispatches with an unknown tracking format only after confirmation', async
   expect((await readServerOrder(order.id)).status).toBe('approved');
   await getButton(page, 'Use it anyway').click();
 
-  await expect(getCard(page, 'Delivery')).toContainText('ABC12345');
+  await expect(getCard(page, 'Delivery')).toContainText(trackingNumber);
 });
 
 test('corrects the carrier and tracking number', async ({
@@ -43,10 +49,11 @@ test('corrects the carrier and tracking number', async ({
 
   await getButton(page, 'Correct tracking').click();
   await page.getByLabel('Carrier').selectOption('DPD');
-  await getField(page, 'Tracking number').fill('1550 1234 5678 90');
+  const dpdNumber = `1${Date.now()}`;
+  await getField(page, 'Tracking number').fill(dpdNumber);
   await getButton(page, 'Save').click();
 
-  await expect(getCard(page, 'History')).toContainText('DPD 15501234567890');
+  await expect(getCard(page, 'History')).toContainText(`DPD ${dpdNumber}`);
 });
 
 test('marks an order delivered', async ({ assistantPage: page }) => {

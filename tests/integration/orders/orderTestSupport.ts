@@ -19,6 +19,7 @@ import {
 import { getAccounts } from '../../../functions/src/core/collections';
 import { listAuditEvents } from '../../support/testOrders';
 import { createTestServer } from '../../support/testServer';
+import { createTestTrackingNumber } from '../../support/testTracking';
 import type { TestServer } from '../../support/testServer';
 import type { TestUser } from '../../support/testUsers';
 import { FaultyPaymentGateway } from './FaultyPaymentGateway';
@@ -100,7 +101,7 @@ export function buildRejection(order: Order): ReviewOrderRequest {
 
 export function buildTrackingRequest(
   order: Order,
-  trackingNumber = 'AB000000014GB',
+  trackingNumber = createTestTrackingNumber(),
 ): TrackingRequest {
   return {
     orderId: order.id,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   correctTrackingCallable,
   dispatchOrderCallable,
+  formatTrackingNumber,
   markOrderDeliveredCallable,
   registerPushTokenCallable,
 } from '@sorrel/domain';
@@ -14,6 +15,7 @@ import {
   readServerOrder,
 } from '../../support/testOrders';
 import { createTestServer } from '../../support/testServer';
+import { createTestTrackingNumber } from '../../support/testTracking';
 import { createTestPatient, createTestStaff } from '../../support/testUsers';
 import type { TestUser } from '../../support/testUsers';
 import {
@@ -47,10 +49,33 @@ describe('dispatchOrder', () => {
   }
 
   it('normalizes the tracking number', async () => {
-    expect(await dispatchOrder('rb 1234 5678 5gb')).toMatchObject({
+    const trackingNumber = createTestTrackingNumber();
+    const typedText = formatTrackingNumber(trackingNumber).toLowerCase();
+
+    expect(await dispatchOrder(typedText)).toMatchObject({
       status: 'dispatched',
-      trackingNumber: 'RB123456785GB',
+      trackingNumber,
     });
+  });
+
+  it("refuses the number of another patient's parcel", async () => {
+    const otherOrder = await createTestOrder(
+      await createTestPatient(),
+      'dispatched',
+    );
+
+    await expectRefusal(
+      dispatchOrder(otherOrder.trackingNumber),
+      'tracking_number_taken',
+    );
+  });
+
+  it("accepts the number of the same patient's other order", async () => {
+    const otherOrder = await createTestOrder(patient, 'dispatched');
+
+    expect((await dispatchOrder(otherOrder.trackingNumber)).status).toBe(
+      'dispatched',
+    );
   });
 
   it('asks for confirmation of an unknown format', async () => {
@@ -58,14 +83,17 @@ describe('dispatchOrder', () => {
   });
 
   it('accepts an unknown format once confirmed', async () => {
-    expect((await dispatchOrder('XYZ12345', true)).trackingNumber).toBe(
-      'XYZ12345',
-    );
+    const trackingNumber = `XYZ${createTestTrackingNumber()}`;
+
+    expect(await dispatchOrder(trackingNumber, true)).toMatchObject({
+      trackingNumber,
+    });
   });
 
   it('logs one event when repeated', async () => {
-    await dispatchOrder('RB123456785GB');
-    await dispatchOrder('RB123456785GB');
+    const trackingNumber = createTestTrackingNumber();
+    await dispatchOrder(trackingNumber);
+    await dispatchOrder(trackingNumber);
 
     expect(await listAuditEvents('actorId', assistant.uid)).toMatchObject([
       { action: 'order_dispatched' },
@@ -85,17 +113,10 @@ describe('dispatchOrder', () => {
     await pushServer.call(registerPushTokenCallable, patient, {
       token: randomUUID(),
     });
+    const request = buildTrackingRequest(order);
 
-    await pushServer.call(
-      dispatchOrderCallable,
-      assistant,
-      buildTrackingRequest(order),
-    );
-    await pushServer.call(
-      dispatchOrderCallable,
-      assistant,
-      buildTrackingRequest(order),
-    );
+    await pushServer.call(dispatchOrderCallable, assistant, request);
+    await pushServer.call(dispatchOrderCallable, assistant, request);
 
     expect(pushTypes).toEqual(['orderDispatched']);
   });

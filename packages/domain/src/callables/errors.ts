@@ -25,6 +25,7 @@ export const REFUSAL_CODES = {
   already_reviewed: 'failed-precondition',
   date_reason_required: 'failed-precondition',
   tracking_format_unknown: 'failed-precondition',
+  tracking_number_taken: 'failed-precondition',
   thread_changed: 'failed-precondition',
   already_registered: 'already-exists',
   sku_taken: 'already-exists',

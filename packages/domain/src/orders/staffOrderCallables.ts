@@ -53,14 +53,14 @@ const trackingRequestSchema = trackingInputSchema.shape({
 });
 export type TrackingRequest = yup.InferType<typeof trackingRequestSchema>;
 
-/** Refusals: invalid_transition, tracking_format_unknown. */
+/** Refusals: invalid_transition, tracking_format_unknown, tracking_number_taken. */
 export const dispatchOrderCallable = defineCallable({
   name: 'dispatchOrder',
   requestSchema: trackingRequestSchema,
   responseSchema: orderSchema,
 });
 
-/** Refusals: invalid_transition, tracking_format_unknown. */
+/** Refusals: invalid_transition, tracking_format_unknown, tracking_number_taken. */
 export const correctTrackingCallable = defineCallable({
   name: 'correctTracking',
   requestSchema: trackingRequestSchema,
