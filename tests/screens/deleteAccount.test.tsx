@@ -16,6 +16,7 @@ import {
   fillField,
   findTodayTab,
   pressButton,
+  pressElement,
   submitCredentials,
 } from '../support/signInActions';
 import { fetchNewestCode } from '../support/signInCodes';
@@ -93,10 +94,10 @@ describe('the Delete account screen', () => {
   });
 
   it('retries a failed deletion without a second emailed code', async () => {
-    const { patient, user } = await renderAppWithPhoto();
+    const { patient } = await renderAppWithPhoto();
     await openDeleteAccount();
     fillField('Type DELETE', 'DELETE');
-    await user.press(screen.getByRole('radio', { name: 'Use a code' }));
+    await pressElement(screen.getByRole('radio', { name: 'Use a code' }));
     await pressButton('Email me a code');
     await screen.findByLabelText('6-digit code');
     fillField('6-digit code', await fetchNewestCode(patient.email));

@@ -7,6 +7,7 @@ import {
   fillField,
   findTodayTab,
   pressButton,
+  pressElement,
   submitCredentials,
 } from '../support/signInActions';
 import {
@@ -113,9 +114,9 @@ describe('password sign-in', () => {
   });
 
   it('opens the website for a new patient', async () => {
-    const { platform, user } = await renderApp();
+    const { platform } = await renderApp();
 
-    await user.press(
+    await pressElement(
       screen.getByRole('link', { name: 'Start on our website' }),
     );
 

@@ -1,11 +1,11 @@
 import type { FoodEntry } from '@sorrel/domain';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createFakePlatform,
   type FakePlatform,
 } from '../../dev/fakes/fakePlatform';
 import { renderApp } from './renderApp';
-import { fillField, pressButton } from './signInActions';
+import { fillField, pressButton, pressElement } from './signInActions';
 import { saveServerEntries } from './testDiary';
 import { TEST_NOW_MS } from './testRecords';
 import { createTestPatient } from './testUsers';
@@ -22,7 +22,7 @@ export async function openDiary(entries: FoodEntry[] = []) {
 }
 
 export async function selectOption(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await pressElement(await screen.findByRole('radio', { name }));
 }
 
 export async function searchFood(query: string): Promise<void> {
@@ -58,5 +58,5 @@ export function findEntry(prefix: string) {
 
 export async function pressFirstButton(label: string | RegExp): Promise<void> {
   const [button] = await screen.findAllByLabelText(label);
-  await userEvent.press(button);
+  await pressElement(button);
 }

@@ -1,10 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createFakePlatform,
   type FakePlatform,
 } from '../../dev/fakes/fakePlatform';
 import { renderApp } from './renderApp';
-import { pressButton, pressTab } from './signInActions';
+import { pressButton, pressElement, pressTab } from './signInActions';
 import {
   createPatientWithHabits,
   listServerIds,
@@ -40,7 +40,7 @@ export async function openHabits(
 }
 
 export async function pressCheckbox(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('checkbox', { name }));
+  await pressElement(await screen.findByRole('checkbox', { name }));
 }
 
 export async function repeatYesterdaysBreakfast(): Promise<void> {

@@ -3,7 +3,6 @@ import {
   configure,
   renderAsync,
   screen,
-  userEvent,
   waitFor,
 } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
@@ -23,12 +22,14 @@ import { createFirebaseClient } from '../../src/config/firebaseClient';
 import { signInWithPassword } from '../../src/services/auth.service';
 import { markIntroductionSeen } from '../../src/storage/devicePreferences';
 import { saveSession } from '../../src/storage/sessionStorage';
+import { disableActEnvironment } from './actEnvironment';
 import type { TestUser } from './testUsers';
 
 export const TEST_WEBSITE_URL = 'https://pharmacy.example';
 
 // The first call of each function starts a process in the emulator.
 configure({ asyncUtilTimeout: 20_000 });
+disableActEnvironment();
 
 // React Query's five-minute cache timers would keep Jest from exiting.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
@@ -56,7 +57,6 @@ interface RenderAppOptions {
 export interface RenderedApp {
   platform: FakePlatform;
   services: AppServices;
-  user: ReturnType<typeof userEvent.setup>;
 }
 
 let closeRunningApp: (() => Promise<void>) | null = null;
@@ -112,5 +112,5 @@ export async function renderApp({
   }
   unmountApp = (await renderAsync(<App services={services} />)).unmountAsync;
   await waitFor(() => screen.getAllByText(/./));
-  return { platform, services, user: userEvent.setup() };
+  return { platform, services };
 }

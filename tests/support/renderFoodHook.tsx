@@ -12,9 +12,11 @@ import {
 } from '../../dev/fakes/fakePlatform';
 import { createFirebaseClient } from '../../src/config/firebaseClient';
 import { ServicesProvider } from '../../src/context/ServicesContext';
+import { disableActEnvironment } from './actEnvironment';
 import { FakeCallableServer } from './FakeCallableServer';
 
 configure({ asyncUtilTimeout: 20_000 });
+disableActEnvironment();
 
 let cleanUpHook: (() => Promise<void>) | null = null;
 

@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createFakePlatform,
   type FakePlatform,
 } from '../../dev/fakes/fakePlatform';
 import { renderApp } from './renderApp';
-import { pressButton } from './signInActions';
+import { pressButton, pressElement } from './signInActions';
 import { createTestPatient, type TestUser } from './testUsers';
 
 export async function renderSettings(
@@ -28,7 +28,7 @@ export function findSwitch(name: RegExp, checked?: boolean) {
 }
 
 export async function pressSwitch(name: RegExp): Promise<void> {
-  await userEvent.press(await findSwitch(name));
+  await pressElement(await findSwitch(name));
 }
 
 export async function signOutFromSettings(): Promise<void> {
