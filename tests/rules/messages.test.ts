@@ -90,6 +90,7 @@ describe('creating a message', () => {
     ['a string as sentAt', { sentAt: 'now' }],
     ['a client-chosen syncedAt', { syncedAt: new Date(1) }],
     ['another threadId', { threadId: 'another-patient' }],
+    ['another id', { id: 'another-id' }],
     ['another userId', { userId: 'another-patient' }],
     ['an unknown field', { isUrgent: true }],
   ])('denies a message with %s', async (_description, fields) => {
@@ -130,6 +131,12 @@ describe('changing a message', () => {
   it('denies another patient setting readAt', async () => {
     const path = await storeMessage(REPLY);
     const { firestore } = await createPatientClient();
+    await expectDenied(updateDoc(doc(firestore, path), READ_RECEIPT));
+  });
+
+  it('denies staff setting readAt', async () => {
+    const path = await storeMessage(REPLY);
+    const { firestore } = await createStaffClient();
     await expectDenied(updateDoc(doc(firestore, path), READ_RECEIPT));
   });
 

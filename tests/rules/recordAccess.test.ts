@@ -14,6 +14,7 @@ import {
   createStaffClient,
   expectAllowed,
   expectDenied,
+  setServerDocument,
   setUpRulesEnvironment,
   type RulesClient,
 } from '../support/rulesEnvironment';
@@ -68,6 +69,12 @@ describe.each(PRIVATE_TYPES)('access to %s', type => {
   it.each(OTHER_CLIENT_NAMES)('denies a write by %s', async name => {
     const fixture = createRecordFixture(type, owner);
     await expectDenied(fixture.writeRecord(otherClients[name]));
+  });
+
+  it('denies a get while the account status is deleting', async () => {
+    const client = await createPatientClient('deleting');
+    const { path } = createRecordFixture(type, client);
+    await expectDenied(getDoc(doc(client.firestore, path)));
   });
 
   it('denies a write while the account status is deleting', async () => {
@@ -145,6 +152,29 @@ it.each<RecordType>(['profile', 'badges'])(
     await expectDenied(createRecordFixture(type, owner).writeTombstone(owner));
   },
 );
+
+it('allows replacing a server-created document that has no updatedAt', async () => {
+  const fixture = createRecordFixture('addresses', owner);
+  await setServerDocument(fixture.path, { userId: owner.uid });
+  await expectAllowed(fixture.writeRecord(owner));
+});
+
+it('allows a newer record over a tombstone', async () => {
+  const fixture = createRecordFixture('foodEntries', owner);
+  await fixture.writeTombstone(owner, { updatedAt: 100 });
+  await expectAllowed(fixture.writeRecord(owner, { updatedAt: 101 }));
+});
+
+it('denies an older record over a tombstone', async () => {
+  const fixture = createRecordFixture('foodEntries', owner);
+  await fixture.writeTombstone(owner, { updatedAt: 100 });
+  await expectDenied(fixture.writeRecord(owner, { updatedAt: 99 }));
+});
+
+it('denies a tombstone whose deleted field is false', async () => {
+  const fixture = createRecordFixture('foodEntries', owner);
+  await expectDenied(fixture.writeTombstone(owner, { deleted: false }));
+});
 
 it('denies a tombstone whose partition is not a month', async () => {
   const fixture = createRecordFixture('foodEntries', owner);

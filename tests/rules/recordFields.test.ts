@@ -79,7 +79,12 @@ it.each<[RecordType, object]>([
   ['foodEntries', { grams: NaN }],
   ['foodEntries', { macros: { ...NUTRIENTS, proteinG: -1 } }],
   ['foodEntries', { macros: { ...NUTRIENTS, saltG: 1 } }],
+  ['foodEntries', { macros: { ...NUTRIENTS, kcal: 75_001 } }],
+  ['foodEntries', { macros: { ...NUTRIENTS, carbsG: 7_501 } }],
+  ['foodEntries', { macros: { ...NUTRIENTS, fibreG: -1 } }],
   ['foodEntries', { createdAt: -1 }],
+  ['customFoods', { createdAt: null }],
+  ['favoriteFoods', { food: { ...TEST_FOOD, name: '' } }],
   ['favoriteFoods', { food: { ...TEST_FOOD, id: 'cofid-0-000' } }],
   ['favoriteFoods', { createdAt: null }],
   ['weighIns', { date: '' }],
@@ -105,6 +110,18 @@ it.each<[RecordType, object]>([
 });
 
 it.each([
+  { source: 'fdc' },
+  { detail: 'Raw', brand: 'Quaker', barcode: '5010029000016' },
+  { detail: null, brand: null, barcode: null },
+  { unit: 'ml' },
+  { per100g: { ...NUTRIENTS, carbsG: 150 } },
+])('allows a food with %j', async fields => {
+  const fixture = createRecordFixture('foodEntries', owner);
+  const foodSnapshot = { ...TEST_FOOD, ...fields };
+  await expectAllowed(fixture.writeRecord(owner, { foodSnapshot }));
+});
+
+it.each([
   { source: 'web' },
   { name: '' },
   { detail: 1 },
@@ -119,6 +136,30 @@ it.each([
   const fixture = createRecordFixture('foodEntries', owner);
   const foodSnapshot = { ...TEST_FOOD, ...fields };
   await expectDenied(fixture.writeRecord(owner, { foodSnapshot }));
+});
+
+it('denies a food with 51 portions', async () => {
+  const fixture = createRecordFixture('foodEntries', owner);
+  const portions = Array(51).fill({ label: 'serving', grams: 40 });
+  const foodSnapshot = { ...TEST_FOOD, portions };
+  await expectDenied(fixture.writeRecord(owner, { foodSnapshot }));
+});
+
+it('denies a food with an empty id', async () => {
+  const fixture = createRecordFixture('foodEntries', owner);
+  const foodSnapshot = { ...TEST_FOOD, id: '' };
+  await expectDenied(fixture.writeRecord(owner, { foodId: '', foodSnapshot }));
+});
+
+// Each id matches its fields, so only the field's own check can deny the write.
+it.each<[RecordType, string, object]>([
+  ['weeklyFocus', 'March', { weekStart: 'March' }],
+  ['habitTicks', 'March_walk', { date: 'March', goalId: 'walk' }],
+  ['habitTicks', '2027-03-15_', { date: '2027-03-15', goalId: '' }],
+])('denies %s/%s', async (type, id, fields) => {
+  await expectDenied(
+    createRecordFixture(type, owner, id).writeRecord(owner, fields),
+  );
 });
 
 it('denies a custom food with a catalog id', async () => {

@@ -38,6 +38,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'deletedAccounts',
   'payments',
   'orderReferences',
+  'rateLimits',
 ];
 
 let owner: RulesClient;
@@ -78,6 +79,11 @@ function listOwnersOrders(client: RulesClient) {
 describe.each(OWNED_COLLECTIONS)('a patient reading %s', name => {
   it('is allowed their own document', async () => {
     await expectAllowed(getOwnersDocument(owner, name));
+  });
+
+  it('is denied their own document while the account status is deleting', async () => {
+    const client = await createPatientClient('deleting');
+    await expectDenied(getDoc(doc(client.firestore, name, client.uid)));
   });
 
   it("is denied another patient's document", async () => {
