@@ -113,6 +113,12 @@ export class FakeHealthStore implements HealthStore {
     this.store.setState({ stepSamples, generatedDayCount: 0 });
   }
 
+  addStepSample(sample: StepSample): void {
+    this.store.setState(({ stepSamples }) => ({
+      stepSamples: [...stepSamples, sample],
+    }));
+  }
+
   setWeightSamples(weightSamples: WeightSample[]): void {
     this.store.setState({ weightSamples });
   }

@@ -18,6 +18,7 @@ import {
   type FakeNotification,
 } from '../push/subscribeToFakePushes';
 import { runWithAppClosed } from './components/RestartableApp';
+import { connectFakeHealthStore } from './connectFakeHealthStore';
 import { simulateNetwork } from './networkSimulation';
 import type { Preview } from './preview';
 
@@ -38,12 +39,18 @@ export async function createPreview(): Promise<Preview> {
     ports,
     notificationStore: await collectPushes(platform.pushService, ports),
     services: { ...platform, firebase, config },
-    signInAs: (credentials, { skipIntroduction = true } = {}) =>
+    signInAs: (
+      credentials,
+      { skipIntroduction = true, connectHealthStore = false } = {},
+    ) =>
       runWithAppClosed(async () => {
         const session = await signInWithPassword(firebase, credentials);
         await saveSession(platform, session);
         if (skipIntroduction) {
           await markIntroductionSeen(platform.keyValueStorage, session.userId);
+        }
+        if (connectHealthStore) {
+          await connectFakeHealthStore(platform, session.userId);
         }
       }),
   };

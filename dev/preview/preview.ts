@@ -9,6 +9,11 @@ export interface Credentials {
   password: string;
 }
 
+export interface SignInOptions {
+  skipIntroduction?: boolean;
+  connectHealthStore?: boolean;
+}
+
 /** What the dev controls and the browser tests operate on. */
 export interface Preview {
   platform: FakePlatform;
@@ -17,10 +22,7 @@ export interface Preview {
   /** The pushes that have not been tapped, newest first. */
   notificationStore: StoreApi<{ notifications: FakeNotification[] }>;
   /** Replaces the session without going through the sign-in screen. */
-  signInAs(
-    credentials: Credentials,
-    options?: { skipIntroduction?: boolean },
-  ): Promise<void>;
+  signInAs(credentials: Credentials, options?: SignInOptions): Promise<void>;
 }
 
 declare global {

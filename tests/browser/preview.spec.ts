@@ -45,3 +45,14 @@ test('signs in when a test login is clicked', async ({ page }) => {
     getPhoneScreen(page).getByRole('tab', { name: 'Today' }),
   ).toBeVisible();
 });
+
+test('shows steps after the login of the established patient', async ({
+  page,
+}) => {
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await openPreview(page);
+
+  await getControls(page).getByRole('button', { name: 'Alex Patient' }).click();
+
+  await expect(getPhoneScreen(page).getByText(/^[\d,]+\ssteps$/)).toBeVisible();
+});

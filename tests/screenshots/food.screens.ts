@@ -34,7 +34,9 @@ async function emitBarcode(page: Page, barcode: string) {
 }
 
 test('Today with a history', async ({ page }) => {
-  await openPreview(page, PATIENT_LOGINS.established);
+  await openPreview(page, PATIENT_LOGINS.established, {
+    connectHealthStore: true,
+  });
   await page
     .getByLabel(/food logged/)
     .first()

@@ -9,4 +9,8 @@ test('preview with dev controls', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 
   await captureDesktopScreen(page, 'preview/controls');
+
+  await page.getByRole('button', { name: 'Alex Patient' }).click();
+  await page.getByLabel('Copy lunch to another day').waitFor();
+  await captureDesktopScreen(page, 'preview/signed-in');
 });

@@ -23,10 +23,10 @@ export function TestLoginsControl({
 
   function selectLogin(login: TestLogin): void {
     setErrorMessage(null);
-    const skipIntroduction = login !== PATIENT_LOGINS.newPatient;
-    signInAs(login, { skipIntroduction }).catch(error =>
-      setErrorMessage(String(error)),
-    );
+    signInAs(login, {
+      skipIntroduction: login !== PATIENT_LOGINS.newPatient,
+      connectHealthStore: login === PATIENT_LOGINS.established,
+    }).catch(error => setErrorMessage(String(error)));
   }
 
   return (

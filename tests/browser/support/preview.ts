@@ -1,27 +1,33 @@
 import type { JSHandle, Page } from '@playwright/test';
 import type { FakePlatform } from '../../../dev/fakes/fakePlatform';
-import type { Credentials, Preview } from '../../../dev/preview/preview';
+import type {
+  Credentials,
+  Preview,
+  SignInOptions,
+} from '../../../dev/preview/preview';
 
 /** Opens the app on a freshly installed phone, signed in when `user` is given. */
 export async function openPreview(
   page: Page,
   user?: Credentials,
+  options?: SignInOptions,
 ): Promise<void> {
   await page.goto('/');
   await waitForPreview(page);
   if (user !== undefined) {
-    await signInAs(page, user);
+    await signInAs(page, user, options);
   }
 }
 
 export async function signInAs(
   page: Page,
   { email, password }: Credentials,
+  options?: SignInOptions,
 ): Promise<void> {
   const preview = await waitForPreview(page);
   await preview.evaluate(
-    (handle, credentials) => handle.signInAs(credentials),
-    { email, password },
+    (handle, input) => handle.signInAs(input.credentials, input.options),
+    { credentials: { email, password }, options },
   );
 }
 
