@@ -31,7 +31,7 @@ export function Toast({
   return (
     <KeyboardStickyView
       offset={{ opened: bottom - KEYBOARD_OFFSET }}
-      style={[styles.container, { bottom }]}
+      style={[styles.container, { bottom }, !action && styles.nonInteractive]}
     >
       <Animated.View
         role={isError ? 'alert' : 'status'}
@@ -54,6 +54,7 @@ export function Toast({
 
 const useStyles = createThemedStyles(colors => ({
   container: { position: 'absolute', left: SPACING.md, right: SPACING.md },
+  nonInteractive: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,6 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useToastControls } from './ToastContext';
 
 /** A null element removes the sheet. */
 type SetSheet = (sheetId: string, element: ReactNode) => void;
@@ -58,6 +59,10 @@ export function SheetPortal({ children }: { children: ReactNode }): ReactNode {
   if (setSheet === null) {
     throw new Error('SheetPortal requires a SheetProvider ancestor');
   }
+  const { dismissActionToast } = useToastControls();
+  useLayoutEffect(() => {
+    dismissActionToast();
+  }, [dismissActionToast]);
   const sheetId = useId();
   useLayoutEffect(
     () => setSheet(sheetId, children),

@@ -2,6 +2,7 @@ import {
   createContext,
   useContext,
   useEffect,
+  useMemo,
   useState,
   type ReactNode,
 } from 'react';
@@ -12,7 +13,29 @@ const LONG_TOAST_DURATION_MS = 8_000;
 
 type ShowToast = (toast: ToastProps) => void;
 
-const ToastContext = createContext<ShowToast | null>(null);
+interface ToastControls {
+  showToast: ShowToast;
+  /** A toast with an action takes touches, so it must not stay over new content. */
+  dismissActionToast: () => void;
+  /**
+   * Dismisses a toast with an action on the second call: a form shows its
+   * toast and then closes.
+   */
+  handleScreenClose: () => void;
+}
+
+interface VisibleToast extends ToastProps {
+  hasScreenClosed?: boolean;
+}
+
+const ToastContext = createContext<ToastControls | null>(null);
+
+function applyScreenClose(toast: VisibleToast | null): VisibleToast | null {
+  if (!toast?.action) {
+    return toast;
+  }
+  return toast.hasScreenClosed ? null : { ...toast, hasScreenClosed: true };
+}
 
 /** Shows one toast at a time; a new toast replaces the current one. */
 export function ToastProvider({
@@ -20,7 +43,16 @@ export function ToastProvider({
 }: {
   children: ReactNode;
 }): ReactNode {
-  const [toast, setToast] = useState<ToastProps | null>(null);
+  const [toast, setToast] = useState<VisibleToast | null>(null);
+  const controls = useMemo<ToastControls>(
+    () => ({
+      showToast: setToast,
+      dismissActionToast: () =>
+        setToast(current => (current?.action ? null : current)),
+      handleScreenClose: () => setToast(applyScreenClose),
+    }),
+    [],
+  );
 
   useEffect(() => {
     if (toast === null) {
@@ -40,11 +72,12 @@ export function ToastProvider({
   }
 
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={controls}>
       {children}
       {toast && (
         <Toast
-          {...toast}
+          message={toast.message}
+          isError={toast.isError}
           action={
             toast.action && {
               label: toast.action.label,
@@ -57,10 +90,14 @@ export function ToastProvider({
   );
 }
 
-export function useShowToast(): ShowToast {
-  const showToast = useContext(ToastContext);
-  if (showToast === null) {
-    throw new Error('useShowToast requires a ToastProvider ancestor');
+export function useToastControls(): ToastControls {
+  const controls = useContext(ToastContext);
+  if (controls === null) {
+    throw new Error('useToastControls requires a ToastProvider ancestor');
   }
-  return showToast;
+  return controls;
+}
+
+export function useShowToast(): ShowToast {
+  return useToastControls().showToast;
 }

@@ -10,6 +10,7 @@ import { useTheme } from '../context/ThemeContext';
 import { ToastProvider } from '../context/ToastContext';
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
 import type { RootStackParamList } from './routes';
+import { useToastDismissal } from './useToastDismissal';
 
 interface NavigationRootProps {
   ref?: Ref<NavigationContainerRef<RootStackParamList>>;
@@ -17,20 +18,31 @@ interface NavigationRootProps {
 }
 
 /** Hosts a navigator, with sheets and toasts drawn above it. */
-export function NavigationRoot({
-  ref,
-  children,
-}: NavigationRootProps): ReactNode {
-  const navigationTheme = useNavigationTheme();
+export function NavigationRoot(props: NavigationRootProps): ReactNode {
   useHideSplashScreen();
   return (
     <ToastProvider>
       <SheetProvider>
-        <NavigationContainer ref={ref} theme={navigationTheme}>
-          {children}
-        </NavigationContainer>
+        <AppNavigationContainer {...props} />
       </SheetProvider>
     </ToastProvider>
+  );
+}
+
+function AppNavigationContainer({
+  ref,
+  children,
+}: NavigationRootProps): ReactNode {
+  const navigationTheme = useNavigationTheme();
+  const handleStateChange = useToastDismissal();
+  return (
+    <NavigationContainer
+      ref={ref}
+      theme={navigationTheme}
+      onStateChange={handleStateChange}
+    >
+      {children}
+    </NavigationContainer>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { OrderItem } from '@sorrel/domain';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,7 +11,7 @@ import { TotalRow } from '../../components/orders/TotalRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { BasketRow } from '../../components/shop/BasketRow';
-import { useShowToast } from '../../context/ToastContext';
+import { useToastControls } from '../../context/ToastContext';
 import { useStartCheckout } from '../../hooks/checkout/useStartCheckout';
 import { useBasket } from '../../hooks/shop/useBasket';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -22,7 +22,8 @@ export function BasketScreen({
 }: RootScreenProps<'Basket'>): ReactNode {
   const { orderId, items, pricedItems, saveItem } = useBasket();
   const { startCheckout } = useStartCheckout();
-  const showToast = useShowToast();
+  const { showToast, dismissActionToast } = useToastControls();
+  useEffect(() => dismissActionToast, [dismissActionToast]);
   const isOnline = useIsOnline();
   const availableItems = pricedItems.filter(item => item.isAvailable);
   const hasUnavailableItem = availableItems.length < items.length;
