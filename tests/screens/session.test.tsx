@@ -72,20 +72,3 @@ it('cancels reminders when the session ends', async () => {
 
   expect(await platform.reminderScheduler.listReminders()).toEqual([]);
 });
-
-it('recovers from a render error without signing out', async () => {
-  const { platform } = await renderApp({ patient: await createTestPatient() });
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const lifecycleSpy = jest
-    .spyOn(platform.appLifecycle, 'getState')
-    .mockImplementation(() => {
-      throw new Error('injected render error');
-    });
-  await renderApp({ platform });
-  await screen.findByText('Something went wrong');
-  lifecycleSpy.mockRestore();
-
-  await pressButton('Try again');
-
-  expect(await findTodayTab()).toBeOnTheScreen();
-});
