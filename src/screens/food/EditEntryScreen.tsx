@@ -1,6 +1,7 @@
 import { createFoodEntry, getMeasuredFood } from '@sorrel/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { IconButton } from '../../components/IconButton';
 import { FavoriteButton } from '../../components/portion/FavoriteButton';
 import { PortionFields } from '../../components/portion/PortionFields';
@@ -8,11 +9,11 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useDiaryWriter } from '../../hooks/diary/useDiaryWriter';
 import { usePortionForm } from '../../hooks/diary/usePortionForm';
+import { useGoBackWhenFinished } from '../../hooks/useGoBackWhenFinished';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import type { RootScreenProps } from '../../navigation/routes';
 
 export function EditEntryScreen({
-  navigation,
   route,
 }: RootScreenProps<'EditEntry'>): ReactNode {
   const { entry } = route.params;
@@ -20,6 +21,10 @@ export function EditEntryScreen({
   const form = usePortionForm(getMeasuredFood(entry), entry.meal);
   const { saveEntries, deleteEntryWithUndo } = useDiaryWriter();
   const runSingleFlight = useSingleFlight();
+  const [isFinished, setIsFinished] = useState(false);
+  useGoBackWhenFinished(isFinished);
+  const hasChanges =
+    form.meal !== entry.meal || form.amount?.grams !== entry.grams;
 
   async function saveChanges(): Promise<void> {
     const amount = form.submitAmount();
@@ -31,13 +36,13 @@ export function EditEntryScreen({
       { ...entry, meal: form.meal },
     );
     if (await saveEntries([editedEntry])) {
-      navigation.goBack();
+      setIsFinished(true);
     }
   }
 
   async function deleteEntry(): Promise<void> {
     if (await deleteEntryWithUndo(entry)) {
-      navigation.goBack();
+      setIsFinished(true);
     }
   }
 
@@ -67,6 +72,7 @@ export function EditEntryScreen({
         date={entry.date}
         entryId={entry.id}
       />
+      <DiscardChangesGuard hasUnsavedChanges={hasChanges && !isFinished} />
     </ScrollScreen>
   );
 }
