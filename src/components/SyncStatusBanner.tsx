@@ -17,11 +17,16 @@ function getOfflineMessage(
     : 'You can carry on. Everything will sync later.';
 }
 
-/** Renders nothing while the phone is online and no change has been refused. */
+/** Renders nothing while the phone is online and syncing normally. */
 export function SyncStatusBanner(): ReactNode {
   const isOnline = useIsOnline();
-  const { pendingCount, refusedCount, isAwaitingFirstPull, retrySync } =
-    useSyncStatus();
+  const {
+    pendingCount,
+    refusedCount,
+    isAwaitingFirstPull,
+    hasPullFailed,
+    retrySync,
+  } = useSyncStatus();
   if (!isOnline) {
     return (
       <OfflineBanner
@@ -29,16 +34,27 @@ export function SyncStatusBanner(): ReactNode {
       />
     );
   }
-  if (refusedCount === 0) {
-    return null;
+  if (refusedCount > 0) {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-alert-outline"
+        title={`We couldn't sync ${formatCount(refusedCount, 'change')}`}
+        message="Nothing is lost, and we'll keep trying."
+        action={{ label: 'Retry', onPress: retrySync }}
+      />
+    );
   }
-  return (
-    <Banner
-      tone="warning"
-      icon="cloud-alert-outline"
-      title={`We couldn't sync ${formatCount(refusedCount, 'change')}`}
-      message="Nothing is lost, and we'll keep trying."
-      action={{ label: 'Retry', onPress: retrySync }}
-    />
-  );
+  if (isAwaitingFirstPull && hasPullFailed) {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-alert-outline"
+        title="Your history didn't load"
+        message="You can carry on, and we'll keep trying."
+        action={{ label: 'Retry', onPress: retrySync }}
+      />
+    );
+  }
+  return null;
 }

@@ -140,6 +140,24 @@ it('awaits the first pull until every record type has been pulled', async () => 
   expect(engine.isAwaitingFirstPull()).toBe(false);
 });
 
+it('sets hasPullFailed when a pull fails', async () => {
+  phone.connection.setMode('dropRequests');
+
+  await startSync();
+
+  expect(engine.statusStore.getState().hasPullFailed).toBe(true);
+});
+
+it('clears hasPullFailed when an automatic retry succeeds', async () => {
+  phone.connection.setMode('dropRequests');
+  await startSync();
+
+  phone.connection.setMode('reliable');
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(engine.statusStore.getState().hasPullFailed).toBe(false);
+});
+
 it('reads local records while the server has not responded', async () => {
   await phone.store.saveRecords('foodEntries', [entry]);
   phone.connection.setMode('delayResponses');

@@ -3,6 +3,7 @@ import {
   type ProfileIdentity,
   type ProfileSettings,
 } from '@sorrel/domain';
+import { createStore } from 'zustand/vanilla';
 import type { AppLifecycle } from '../platform/appLifecycle';
 import type { Clock } from '../platform/clock';
 import type { KeyValueStorage } from '../platform/keyValueStorage';
@@ -30,6 +31,8 @@ export interface SyncDependencies {
 /** Decides when one account's records are pushed and pulled. */
 export class SyncEngine {
   readonly recordStore: RecordStore;
+  /** hasPullFailed is true from a failed pull until a success or requestSync. */
+  readonly statusStore = createStore(() => ({ hasPullFailed: false }));
   private readonly database: LocalDatabase;
   private run: SyncRun | null = null;
   private flushWorker: RetryingWorker | null = null;
@@ -69,6 +72,7 @@ export class SyncEngine {
 
   /** Does nothing while offline. */
   requestSync = (): void => {
+    this.statusStore.setState({ hasPullFailed: false });
     this.flushWorker?.requestRun();
     this.pullWorker?.requestRun();
   };
@@ -99,8 +103,10 @@ export class SyncEngine {
       return this.recordStore.countRefusedMutations() === 0;
     }, canRun);
     this.pullWorker = new RetryingWorker(async () => {
-      await pullChanges(run);
-      return true;
+      const [result] = await Promise.allSettled([pullChanges(run)]);
+      const hasPullFailed = result.status === 'rejected';
+      this.statusStore.setState({ hasPullFailed });
+      return !hasPullFailed;
     }, canRun);
   }
 

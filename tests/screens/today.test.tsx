@@ -1,6 +1,7 @@
 import { createDefaultProfile, DEFAULT_MACRO_TARGETS } from '@sorrel/domain';
 import { act, screen } from '@testing-library/react-native';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
+import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { findEntry, openDiary, selectOption } from '../support/diaryActions';
 import { renderApp } from '../support/renderApp';
 import { fillField, pressButton } from '../support/signInActions';
@@ -46,6 +47,34 @@ it('restores a deleted entry with Undo', async () => {
   await pressButton('Undo');
 
   expect(await findEntry('Porridge oats, 100 g')).toBeVisible();
+});
+
+it.each([
+  ['another screen', 'Settings'],
+  ['another tab', 'Habits'],
+  ['a sheet', 'Choose a day'],
+])(
+  'dismisses the Undo toast on opening %s',
+  async (_description, buttonName) => {
+    await openDiary([createTestFoodEntry()]);
+    await pressButton(OATS_ENTRY);
+    await pressButton('Delete entry');
+    await screen.findByText('Undo');
+
+    await pressButton(buttonName);
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  },
+);
+
+it('asks before discarding an edited amount', async () => {
+  await openDiary([createTestFoodEntry()]);
+  await pressButton(OATS_ENTRY);
+  fillField('Amount in grams', '50');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('marks the fibre total incomplete when a food has unknown fibre', async () => {
@@ -195,4 +224,17 @@ it('shows a generic error and keeps the entry when the server refuses it', async
 
   expect(await screen.findByText(/^We couldn't sync/)).toBeVisible();
   expect(screen.getByLabelText(OATS_ENTRY)).toBeVisible();
+});
+
+it('shows a banner and the diary when the first pull fails while online', async () => {
+  const patient = await createTestPatient();
+  const platform = createFakePlatform();
+  platform.networkMonitor.setOnline(false);
+  await renderApp({ patient, platform });
+  await getEmulatorAdmin().firestore.doc(`accounts/${patient.uid}`).delete();
+
+  await act(async () => platform.networkMonitor.setOnline(true));
+
+  expect(await screen.findByText("Your history didn't load")).toBeVisible();
+  expect(screen.getByLabelText('Add food to breakfast')).toBeVisible();
 });

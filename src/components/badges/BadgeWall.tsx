@@ -2,8 +2,8 @@ import { BADGE_DEFINITIONS, listBadgeProgress } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBadgeTotals } from '../../hooks/badges/useBadgeTotals';
+import { useIsFirstPullRunning } from '../../hooks/sync/useIsFirstPullRunning';
 import { useRecords } from '../../hooks/sync/useRecords';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { AppText } from '../AppText';
 import { CardSkeleton } from '../CardSkeleton';
 import { Row } from '../Row';
@@ -11,10 +11,10 @@ import { BadgeGroupCard } from './BadgeGroupCard';
 import { StepBadgesFooter } from './StepBadgesFooter';
 
 export function BadgeWall(): ReactNode {
-  const isOnline = useIsOnline();
-  const { records: earnedBadges, isLoading, hasPulled } = useRecords('badges');
+  const isFirstPullRunning = useIsFirstPullRunning('badges');
+  const { records: earnedBadges, isLoading } = useRecords('badges');
   const totals = useBadgeTotals(earnedBadges);
-  if (isLoading || (isOnline && !hasPulled && earnedBadges.length === 0)) {
+  if (isLoading || (isFirstPullRunning && earnedBadges.length === 0)) {
     return (
       <CardSkeleton
         accessibilityLabel="Loading your badges"

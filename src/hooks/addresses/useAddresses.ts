@@ -2,8 +2,8 @@ import type { Address } from '@sorrel/domain';
 import { useStore } from 'zustand';
 import { useOrderStores } from '../../context/OrdersContext';
 import { useOrderOverview } from '../orders/useOrderOverview';
+import { useIsFirstPullRunning } from '../sync/useIsFirstPullRunning';
 import { useRecords } from '../sync/useRecords';
-import { useIsOnline } from '../useIsOnline';
 
 interface SavedAddresses {
   addresses: readonly Address[];
@@ -14,14 +14,14 @@ interface SavedAddresses {
 }
 
 export function useAddresses(): SavedAddresses {
-  const { records: addresses, isLoading, hasPulled } = useRecords('addresses');
-  const isOnline = useIsOnline();
+  const { records: addresses, isLoading } = useRecords('addresses');
+  const isFirstPullRunning = useIsFirstPullRunning('addresses');
   const { orders } = useOrderOverview();
   const { draftStore } = useOrderStores();
   const selectedId = useStore(draftStore.store, draft => draft.addressId);
   return {
     addresses,
-    isLoading: isLoading || (isOnline && !hasPulled && addresses.length === 0),
+    isLoading: isLoading || (isFirstPullRunning && addresses.length === 0),
     selectedAddress:
       addresses.find(({ id }) => id === selectedId) ??
       addresses.find(({ id }) => id === orders[0]?.addressId) ??

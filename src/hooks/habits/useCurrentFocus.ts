@@ -8,9 +8,9 @@ import {
   type Goal,
 } from '@sorrel/domain';
 import { useServices } from '../../context/ServicesContext';
+import { useIsFirstPullRunning } from '../sync/useIsFirstPullRunning';
 import { useRecords } from '../sync/useRecords';
 import { useRecordStore } from '../sync/useRecordStore';
-import { useIsOnline } from '../useIsOnline';
 import { useStorageWrite } from '../useStorageWrite';
 import { useToday } from '../useToday';
 
@@ -28,10 +28,10 @@ export function useCurrentFocus(): CurrentFocus {
   const { haptics } = useServices();
   const store = useRecordStore();
   const runStorageWrite = useStorageWrite();
-  const isOnline = useIsOnline();
+  const isFirstPullRunning = useIsFirstPullRunning('weeklyFocus');
   const weekStart = getWeekStart(useToday());
   const lastWeekStart = addDaysToDate(weekStart, -7);
-  const { records, isLoading, hasPulled } = useRecords('weeklyFocus', {
+  const { records, isLoading } = useRecords('weeklyFocus', {
     fromMonth: getMonth(lastWeekStart),
     toMonth: getMonth(weekStart),
   });
@@ -52,7 +52,7 @@ export function useCurrentFocus(): CurrentFocus {
     weekStart,
     thisWeek,
     lastWeek: weeks.find(week => week.weekStart === lastWeekStart) ?? null,
-    isLoading: isLoading || (isOnline && !hasPulled && thisWeek === null),
+    isLoading: isLoading || (isFirstPullRunning && thisWeek === null),
     chooseGoal,
   };
 }

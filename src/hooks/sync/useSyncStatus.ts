@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import { useSyncEngine } from '../../context/SyncContext';
 
 interface SyncStatus {
@@ -7,6 +8,7 @@ interface SyncStatus {
   refusedCount: number;
   /** True, online or not, until the account's records are on this phone. */
   isAwaitingFirstPull: boolean;
+  hasPullFailed: boolean;
   retrySync: () => void;
 }
 
@@ -23,6 +25,7 @@ export function useSyncStatus(): SyncStatus {
     isAwaitingFirstPull: useSyncExternalStore(store.subscribe, () =>
       engine.isAwaitingFirstPull(),
     ),
+    hasPullFailed: useStore(engine.statusStore, status => status.hasPullFailed),
     retrySync: engine.requestSync,
   };
 }

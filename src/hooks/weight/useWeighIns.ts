@@ -1,7 +1,7 @@
 import type { WeighIn, WeightUnit } from '@sorrel/domain';
+import { useIsFirstPullRunning } from '../sync/useIsFirstPullRunning';
 import { useProfile } from '../sync/useProfile';
 import { useRecords } from '../sync/useRecords';
-import { useIsOnline } from '../useIsOnline';
 
 interface WeighInsResult {
   /** Oldest first. */
@@ -12,12 +12,12 @@ interface WeighInsResult {
 }
 
 export function useWeighIns(): WeighInsResult {
-  const { records, isLoading, hasPulled } = useRecords('weighIns');
+  const { records, isLoading } = useRecords('weighIns');
   const { profile } = useProfile();
-  const isOnline = useIsOnline();
+  const isFirstPullRunning = useIsFirstPullRunning('weighIns');
   return {
     weighIns: records,
     unit: profile.weightUnit,
-    isLoading: isLoading || (isOnline && !hasPulled && records.length === 0),
+    isLoading: isLoading || (isFirstPullRunning && records.length === 0),
   };
 }

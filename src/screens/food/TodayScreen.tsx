@@ -19,17 +19,17 @@ import { SyncStatusBanner } from '../../components/SyncStatusBanner';
 import { RADII } from '../../constants/layout';
 import { useSelectedDate } from '../../hooks/diary/useSelectedDate';
 import { useFoodEntries } from '../../hooks/sync/useFoodEntries';
+import { useIsFirstPullRunning } from '../../hooks/sync/useIsFirstPullRunning';
 import { useProfile } from '../../hooks/sync/useProfile';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useToday';
 
 export function TodayScreen(): ReactNode {
   const today = useToday();
-  const isOnline = useIsOnline();
+  const isFirstPullRunning = useIsFirstPullRunning('foodEntries');
   const [date, selectDate] = useSelectedDate(today);
   const { profile } = useProfile();
-  const { records: entries, isLoading, hasPulled } = useFoodEntries(date, date);
-  const isAwaitingHistory = isOnline && !hasPulled && entries.length === 0;
+  const { records: entries, isLoading } = useFoodEntries(date, date);
+  const isAwaitingHistory = isFirstPullRunning && entries.length === 0;
   const dateSelection = { today, selectedDate: date, onSelectDate: selectDate };
 
   return (
