@@ -96,6 +96,19 @@ export function printLine(processName: string, line: string): void {
   }
 }
 
+/** A negative pid is a process group. Does nothing if the target has exited. */
+export function sendSignal(pid: number, signal: NodeJS.Signals): void {
+  try {
+    process.kill(pid, signal);
+  } catch (error) {
+    const hasExited =
+      error instanceof Error && 'code' in error && error.code === 'ESRCH';
+    if (!hasExited) {
+      throw error;
+    }
+  }
+}
+
 function createExitError({ name }: ProcessOptions, exitCode: number): Error {
   return new Error(`Process "${name}" exited with code ${exitCode}.`);
 }
@@ -105,9 +118,9 @@ async function stopProcessGroup(child: ChildProcess): Promise<void> {
   if (pid === undefined || exitCode !== null || signalCode !== null) {
     return;
   }
-  process.kill(-pid, 'SIGINT');
+  sendSignal(-pid, 'SIGINT');
   const killTimer = setTimeout(
-    () => process.kill(-pid, 'SIGKILL'),
+    () => sendSignal(-pid, 'SIGKILL'),
     STOP_TIMEOUT_MS,
   );
   await once(child, 'exit');

@@ -8,6 +8,7 @@ import { EMULATOR_PROJECT_ID } from '../emulatorProject';
 import { readPortOffset } from '../nodeEnvironment';
 import { prepareCliEnvironment, writeEmulatorConfig } from './emulatorConfig';
 import { classifyEmulatorLine } from './emulatorOutput';
+import { killFirestoreOnExit } from './firestoreProcess';
 import { assertPortsFree, findExecutable } from './prerequisites';
 import { printLine, type Supervisor } from './Supervisor';
 
@@ -35,6 +36,7 @@ export async function startEmulators(
   writeEmulatorConfig(runDirectory);
   await bundleFunctions(join(runDirectory, 'functions'), watchFunctions);
   await startFirebaseCli(supervisor, runDirectory);
+  await killFirestoreOnExit();
   await supervisor.runTask({
     name: 'seed',
     command: 'tsx',
