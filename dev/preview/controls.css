@@ -7,7 +7,8 @@
 
   flex: 0 1 1000px;
   box-sizing: border-box;
-  max-height: 100%;
+  /* A fixed height keeps the cards from moving when one of them grows. */
+  height: min(100%, 1000px);
   padding: 24px 4px;
   overflow-y: auto;
   color: #0f172a;

@@ -48,7 +48,8 @@ export function TestLoginsControl({
       </div>
       {errorMessage !== null && <p role="alert">{errorMessage}</p>}
       <p>
-        Every password is <strong>{TEST_LOGIN_PASSWORD}</strong>
+        Click one to sign in, or type its email with the password{' '}
+        <strong>{TEST_LOGIN_PASSWORD}</strong>.
       </p>
     </ControlCard>
   );
