@@ -35,6 +35,7 @@ describe('when HealthKit authorises and returns no samples', () => {
 
   it('shows the Connect prompt on Progress', async () => {
     await pressTab('Progress');
+    await screen.findByRole('button', { name: 'Add photo' });
 
     expect(
       await screen.findByRole('button', { name: 'Connect' }),
