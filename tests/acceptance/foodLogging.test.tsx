@@ -6,7 +6,7 @@ import {
   scanBarcode,
   searchFood,
 } from '../support/diaryActions';
-import { pressButton } from '../support/signInActions';
+import { pressButton } from '../support/screenActions';
 import {
   listServerEntries,
   UNKNOWN_BARCODE,

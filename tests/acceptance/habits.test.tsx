@@ -1,12 +1,17 @@
 import { MEALS } from '@sorrel/domain';
 import { screen } from '@testing-library/react-native';
-import { pressFirstButton, selectOption } from '../support/diaryActions';
+import { pressFirstButton } from '../support/diaryActions';
 import {
   openHabits,
   openHabitsTab,
   repeatYesterdaysBreakfast,
 } from '../support/habitActions';
-import { fillField, pressButton, pressTab } from '../support/signInActions';
+import {
+  fillField,
+  pressButton,
+  pressTab,
+  selectRadio,
+} from '../support/screenActions';
 import {
   createEarlierBreakfasts,
   FIRST_MEAL_BADGE,
@@ -30,7 +35,7 @@ async function deleteEntries(entryCount: number): Promise<void> {
 it('acceptance 4: three meals with 20 g of protein add one day without a tick', async () => {
   await openHabits();
   await pressButton('Choose focus');
-  await selectOption(/^Protein every meal/);
+  await selectRadio(/^Protein every meal/);
   await screen.findByText('0 of 5 days');
 
   await pressTab('Today');

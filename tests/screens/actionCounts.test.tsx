@@ -4,9 +4,8 @@ import {
   openDiary,
   pressFirstButton,
   scanBarcode,
-  selectOption,
 } from '../support/diaryActions';
-import { fillField, pressButton } from '../support/signInActions';
+import { fillField, pressButton, selectRadio } from '../support/screenActions';
 import { WEETABIX_BARCODE } from '../support/testDiary';
 import { createTestFoodEntry, TEST_FOOD } from '../support/testRecords';
 
@@ -89,7 +88,7 @@ it('scans and logs a weight in 4 actions', async () => {
   const { platform } = await openDiary();
 
   await scanBarcode(platform, WEETABIX_BARCODE);
-  await selectOption('Grams');
+  await selectRadio('Grams');
   fillField('Amount in grams', '50');
   await pressButton('Add to breakfast');
 

@@ -5,7 +5,7 @@ import {
   pressFirstButton,
   searchFood,
 } from '../support/diaryActions';
-import { fillField, pressButton } from '../support/signInActions';
+import { fillField, pressButton } from '../support/screenActions';
 import { createTestFoodEntry } from '../support/testRecords';
 
 it('appends results that only the server has', async () => {

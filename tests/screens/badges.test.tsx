@@ -8,7 +8,7 @@ import {
   waitForServerIds,
 } from '../support/habitActions';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/signInActions';
+import { pressButton } from '../support/screenActions';
 import { saveServerEntries } from '../support/testDiary';
 import {
   createEarlierBreakfasts,

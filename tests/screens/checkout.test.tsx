@@ -6,18 +6,16 @@ import {
   findOrderConfirmation,
   openReorderPayment,
   renderOrdersTab,
-  selectRadio,
-  tapButton,
 } from '../support/orderActions';
 import { createReorderPatient } from '../support/orderPatients';
-import { fillField } from '../support/signInActions';
+import { fillField, pressButton, selectRadio } from '../support/screenActions';
 import { createTestOrder, listServerOrders } from '../support/testOrders';
 
 describe('check-in', () => {
   it('preselects no answer', async () => {
     await renderOrdersTab({ patient: await createReorderPatient() });
 
-    await tapButton('Reorder');
+    await pressButton('Reorder');
 
     expect(screen.getAllByRole('radio', { checked: false })).toHaveLength(12);
   });
@@ -26,12 +24,12 @@ describe('check-in', () => {
     const { platform } = await renderOrdersTab({
       patient: await createReorderPatient(),
     });
-    await tapButton('Reorder');
+    await pressButton('Reorder');
     await selectRadio('Side effects: Yes');
     fillField('Describe your side effects', 'Mild nausea');
 
     await renderOrdersTab({ platform });
-    await tapButton('Reorder');
+    await pressButton('Reorder');
 
     expect(screen.getByDisplayValue('Mild nausea')).toBeVisible();
   });
@@ -40,9 +38,9 @@ describe('check-in', () => {
     const patient = await createReorderPatient();
     await createTestOrder(patient, 'awaiting_payment');
     const { platform } = await renderOrdersTab({ patient });
-    await tapButton('Finish and pay');
-    await tapButton('Confirm and continue');
-    await tapButton('Continue');
+    await pressButton('Finish and pay');
+    await pressButton('Confirm and continue');
+    await pressButton('Continue');
     await screen.findByRole('button', { name: 'Pay £149.00', disabled: false });
 
     platform.clock.setNowMs(Date.now() + 25 * HOUR_MS);
@@ -53,15 +51,15 @@ describe('check-in', () => {
 
   it('opens from a missing field and returns to payment', async () => {
     await renderOrdersTab({ patient: await createReorderPatient() });
-    await tapButton('Reorder');
+    await pressButton('Reorder');
     answerCheckInQuestions();
-    await tapButton('Continue');
-    await tapButton('Skip for now');
-    await tapButton('Continue');
+    await pressButton('Continue');
+    await pressButton('Skip for now');
+    await pressButton('Continue');
 
-    await tapButton('Add your current weight');
+    await pressButton('Add your current weight');
     fillField('Your current weight', '90');
-    await tapButton('Done');
+    await pressButton('Done');
 
     expect(
       await screen.findByRole('button', { name: 'Pay £149.00' }),
@@ -82,7 +80,7 @@ describe('check-in', () => {
       .set({ ...profile, weightUnit: 'stone' });
     await renderOrdersTab({ patient });
 
-    await tapButton('Finish and pay');
+    await pressButton('Finish and pay');
 
     expect(screen.getByText('Are these answers still right?')).toBeVisible();
     expect(await screen.findByLabelText('Stones')).toHaveDisplayValue('14');
@@ -96,10 +94,10 @@ describe('delivery address', () => {
     await renderOrdersTab({ patient });
     await openReorderPayment();
 
-    await tapButton('Add your postcode');
+    await pressButton('Add your postcode');
     fillField('Postcode', 'ec1a1bb');
-    await tapButton('Save address');
-    await tapButton('Pay £149.00');
+    await pressButton('Save address');
+    await pressButton('Pay £149.00');
 
     await findOrderConfirmation();
     expect(await listServerOrders(patient)).toMatchObject([
@@ -110,13 +108,13 @@ describe('delivery address', () => {
   describe('form', () => {
     beforeEach(async () => {
       await renderOrdersTab({ patient: await createReorderPatient() });
-      await tapButton(/Delivery addresses/);
-      await tapButton(/12 Example Road/);
+      await pressButton(/Delivery addresses/);
+      await pressButton(/12 Example Road/);
     });
 
     it('names the field of an incomplete postcode', async () => {
       fillField('Postcode', 'N5');
-      await tapButton('Save address');
+      await pressButton('Save address');
 
       expect(
         await screen.findByText('Enter a full UK postcode, like LS1 4AP'),
@@ -124,10 +122,10 @@ describe('delivery address', () => {
     });
 
     it('restores a deleted address on Undo', async () => {
-      await tapButton('Delete address');
+      await pressButton('Delete address');
       await screen.findByText('No saved addresses');
 
-      await tapButton('Undo');
+      await pressButton('Undo');
 
       expect(await screen.findByText('12 Example Road')).toBeVisible();
     });

@@ -12,13 +12,8 @@ import {
   TEST_PHOTO_ID,
 } from '../support/deletionActions';
 import { closeApp, renderApp } from '../support/renderApp';
-import {
-  fillField,
-  findTodayTab,
-  pressButton,
-  pressElement,
-  submitCredentials,
-} from '../support/signInActions';
+import { fillField, pressButton, pressElement } from '../support/screenActions';
+import { findTodayTab, submitCredentials } from '../support/signInActions';
 import { fetchNewestCode } from '../support/signInCodes';
 import { createTestServer } from '../support/testServer';
 import { createTestPatient, type TestUser } from '../support/testUsers';

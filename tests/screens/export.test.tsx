@@ -15,11 +15,11 @@ import { writeMessages } from '../../dev/seed/messageDocuments';
 import { writeSeedRecords } from '../../dev/seed/writeSeedRecords';
 import { ORDER_PAGE_SIZE } from '../../src/services/order.service';
 import { renderUnlockedApp } from '../support/lockActions';
+import { pressButton } from '../support/screenActions';
 import {
   renderSettings,
   signOutFromSettings,
 } from '../support/settingsActions';
-import { pressButton } from '../support/signInActions';
 import { saveServerEntries } from '../support/testDiary';
 import { createTestOrder, setTestOpenDate } from '../support/testOrders';
 import { createTestFoodEntry, createTestWeighIn } from '../support/testRecords';

@@ -9,7 +9,7 @@ import {
   waitForServerIds,
 } from '../support/habitActions';
 import { renderApp } from '../support/renderApp';
-import { fillField, pressButton, pressTab } from '../support/signInActions';
+import { fillField, pressButton, pressTab } from '../support/screenActions';
 import {
   createTestFoodEntry,
   TEST_FOOD,

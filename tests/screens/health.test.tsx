@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import type { FakePlatform } from '../../dev/fakes/fakePlatform';
 import { renderProgress } from '../support/renderProgress';
-import { pressButton, pressTab } from '../support/signInActions';
+import { pressButton, pressTab } from '../support/screenActions';
 import { TEST_NOW_MS } from '../support/testRecords';
 
 let platform: FakePlatform;

@@ -2,7 +2,7 @@ import { createWeeklyFocus } from '@sorrel/domain';
 import { screen } from '@testing-library/react-native';
 import { healthKitStore } from '../../src/platform/native/healthKitStore';
 import { openHabits } from '../support/habitActions';
-import { pressButton, pressTab } from '../support/signInActions';
+import { pressButton, pressTab } from '../support/screenActions';
 
 type Callback = (error: null, result: unknown) => void;
 

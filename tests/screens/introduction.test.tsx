@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
+import { fillField, pressButton } from '../support/screenActions';
 import { findSwitch, pressSwitch } from '../support/settingsActions';
-import {
-  fillField,
-  findTodayTab,
-  pressButton,
-  submitCredentials,
-} from '../support/signInActions';
+import { findTodayTab, submitCredentials } from '../support/signInActions';
 import { readServerProfile, saveServerProfile } from '../support/testProfiles';
 import { createTestPatient, type TestUser } from '../support/testUsers';
 

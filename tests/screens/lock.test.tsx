@@ -10,12 +10,8 @@ import {
   renderUnlockedApp,
 } from '../support/lockActions';
 import { renderApp } from '../support/renderApp';
-import {
-  findTodayTab,
-  pressButton,
-  pressTab,
-  submitCredentials,
-} from '../support/signInActions';
+import { pressButton, pressTab } from '../support/screenActions';
+import { findTodayTab, submitCredentials } from '../support/signInActions';
 import { createTestMessage, listServerMessages } from '../support/testMessages';
 import { createPatientWithLock } from '../support/testProfiles';
 

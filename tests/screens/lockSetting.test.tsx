@@ -5,12 +5,13 @@ import {
 } from '../../dev/fakes/fakePlatform';
 import { LOCK_TITLE, renderUnlockedApp } from '../support/lockActions';
 import { closeApp, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import {
   findSwitch,
   pressSwitch,
   renderSettings,
 } from '../support/settingsActions';
-import { findTodayTab, pressButton } from '../support/signInActions';
+import { findTodayTab } from '../support/signInActions';
 
 const LOCK_SWITCH = /^Lock with/;
 

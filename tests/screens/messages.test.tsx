@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { closeApp, renderApp } from '../support/renderApp';
-import { fillField, pressButton } from '../support/signInActions';
+import { fillField, pressButton } from '../support/screenActions';
 import { createTestMessage, listServerMessages } from '../support/testMessages';
 import { createTestPatient, type TestUser } from '../support/testUsers';
 

@@ -5,9 +5,10 @@ import {
   type FakePlatform,
 } from '../../dev/fakes/fakePlatform';
 import { getOrders } from '../../functions/src/orders/orderCollection';
-import { renderOrdersTab, tapButton } from '../support/orderActions';
+import { renderOrdersTab } from '../support/orderActions';
 import { createReorderPatient } from '../support/orderPatients';
 import { closeApp, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { createTestOrder, setTestOpenDate } from '../support/testOrders';
 import { createTestPatient } from '../support/testUsers';
 
@@ -54,7 +55,7 @@ it('requests the notification permission only when the patient asks for a remind
   const { notificationPermission } = await renderBeforeOpenDate();
   expect(await notificationPermission.getStatus()).toBe('undetermined');
 
-  await tapButton('Remind me at 8am');
+  await pressButton('Remind me at 8am');
 
   expect(await screen.findByText("We'll remind you at 8am")).toBeVisible();
 });
@@ -63,8 +64,8 @@ it('links to the OS settings after the permission is denied', async () => {
   const { notificationPermission, linkOpener } = await renderBeforeOpenDate();
   notificationPermission.setPromptResult('denied');
 
-  await tapButton('Remind me at 8am');
-  await tapButton('Allow reminders in phone settings');
+  await pressButton('Remind me at 8am');
+  await pressButton('Allow reminders in phone settings');
 
   expect(linkOpener.settingsOpenCount).toBe(1);
 });

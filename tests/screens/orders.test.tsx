@@ -1,12 +1,13 @@
 import { ORDER_KINDS, type Order } from '@sorrel/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subscribeToOrderOverview } from '../../src/services/order.service';
-import { renderOrdersTab, tapButton } from '../support/orderActions';
+import { renderOrdersTab } from '../support/orderActions';
 import {
   createOrderHistory,
   createPendingPaymentOrder,
 } from '../support/orderPatients';
 import { closeApp, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 import { createTestOrder, readServerOrder } from '../support/testOrders';
 import { createTestPatient, type TestUser } from '../support/testUsers';
 
@@ -41,8 +42,8 @@ describe('Orders tab', () => {
     });
     const { platform } = await renderApp({ patient });
 
-    await tapButton(/Your parcel is on its way/);
-    await tapButton('Track with Royal Mail');
+    await pressButton(/Your parcel is on its way/);
+    await pressButton('Track with Royal Mail');
 
     expect(platform.linkOpener.openedUrls).toEqual([
       'https://www.royalmail.com/track-your-item#/tracking-results/RB123456785GB',
@@ -70,8 +71,8 @@ describe('Orders tab', () => {
     const order = await createTestOrder(patient, 'awaiting_payment', { kind });
     await renderOrdersTab({ patient });
 
-    await tapButton('Cancel order');
-    await tapButton('Yes, cancel it');
+    await pressButton('Cancel order');
+    await pressButton('Yes, cancel it');
 
     await screen.findByText("You weren't charged for this order");
     expect((await readServerOrder(order.id)).status).toBe('cancelled');
@@ -118,7 +119,7 @@ describe('order history', () => {
 
   it('loads a second page at the end of the list', async () => {
     await renderOrdersTab({ patient });
-    await tapButton(/Past orders/);
+    await pressButton(/Past orders/);
     await waitFor(() =>
       expect(screen.getAllByText('Treatment · Delivered')).toHaveLength(20),
     );

@@ -10,13 +10,12 @@ import {
   openReorderPayment,
   payWithCard,
   renderOrdersTab,
-  tapButton,
 } from '../support/orderActions';
 import {
   createReorderPatient,
   listChargedAmounts,
 } from '../support/orderPatients';
-import { fillField } from '../support/signInActions';
+import { fillField, pressButton } from '../support/screenActions';
 import { listServerOrders } from '../support/testOrders';
 import type { TestUser } from '../support/testUsers';
 
@@ -50,9 +49,9 @@ function replaceResponse(
 it('places an order that awaits review', async () => {
   await openReorderPayment();
 
-  await tapButton('Pay £149.00');
+  await pressButton('Pay £149.00');
   await findOrderConfirmation();
-  await tapButton('Done');
+  await pressButton('Done');
 
   expect(await screen.findByText('Awaiting review')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Reorder' })).toBeDisabled();
@@ -100,13 +99,13 @@ describe('after a payment whose response is lost', () => {
     // Without the listener, only a retry can reveal that the charge succeeded.
     await act(() => disableNetwork(services.firebase.firestore));
     replaceResponse('payOrder', () => Promise.reject(new TypeError('timeout')));
-    await tapButton('Pay £149.00');
+    await pressButton('Pay £149.00');
     await screen.findByText("We couldn't confirm your payment");
     jest.restoreAllMocks();
   });
 
   it('charges once when the patient retries', async () => {
-    await tapButton('Pay £149.00');
+    await pressButton('Pay £149.00');
 
     await findOrderConfirmation();
     expect(screen.queryByText(UNAPPLIED_CHANGES_TEXT)).toBeNull();
@@ -117,11 +116,11 @@ describe('after a payment whose response is lost', () => {
   });
 
   it('reports that a later answer is not in the order', async () => {
-    await tapButton('Edit health check-in');
+    await pressButton('Edit health check-in');
     fillField('Your current weight', '88');
-    await tapButton('Done');
+    await pressButton('Done');
 
-    await tapButton('Pay £149.00');
+    await pressButton('Pay £149.00');
 
     expect(await screen.findByText(UNAPPLIED_CHANGES_TEXT)).toBeVisible();
   });
@@ -135,10 +134,10 @@ it('stays on the payment step while a payment is in flight', async () => {
     await disconnection;
     throw new TypeError('timeout');
   });
-  await tapButton('Pay £149.00');
+  await pressButton('Pay £149.00');
   await screen.findByRole('button', { busy: true });
 
-  await tapButton('Back');
+  await pressButton('Back');
   network.emit('disconnect');
 
   expect(

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakePhotoUri } from '../../dev/fakes/fakePhotos';
 import type { FakePlatform } from '../../dev/fakes/fakePlatform';
 import { renderProgress } from '../support/renderProgress';
-import { fillField, pressButton } from '../support/signInActions';
+import { fillField, pressButton } from '../support/screenActions';
 import type { TestUser } from '../support/testUsers';
 
 const THUMBNAIL_NAME = 'Photo from 15 Mar 2027';

@@ -4,7 +4,7 @@ import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { listPushTokens } from '../../functions/src/push/pushTokens';
 import { removeSession } from '../../src/storage/sessionStorage';
 import { closeApp, renderApp } from '../support/renderApp';
-import { pressButton } from '../support/signInActions';
+import { pressButton } from '../support/screenActions';
 import { createTestMessage } from '../support/testMessages';
 import { createTestPatient } from '../support/testUsers';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderProgress } from '../support/renderProgress';
-import { pressButton } from '../support/signInActions';
+import { pressButton } from '../support/screenActions';
 import { createTestFoodEntry, createTestWeighIn } from '../support/testRecords';
 
 it("summarizes last month's entries and weigh-ins in its recap", async () => {

@@ -5,11 +5,8 @@ import { PhotoLibrary } from '../../src/storage/device/PhotoLibrary';
 import { LocalDatabase } from '../../src/storage/LocalDatabase';
 import { findEntry, openDiary } from '../support/diaryActions';
 import { closeApp, renderApp } from '../support/renderApp';
-import {
-  pressButton,
-  pressTab,
-  submitCredentials,
-} from '../support/signInActions';
+import { pressButton, pressTab } from '../support/screenActions';
+import { submitCredentials } from '../support/signInActions';
 import { createTestFoodEntry, TEST_NOW_MS } from '../support/testRecords';
 
 const SYNCED_ENTRY = 'Porridge oats, 100 g';

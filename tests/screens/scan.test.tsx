@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openDiary, scanBarcode, searchFood } from '../support/diaryActions';
-import { fillField, pressButton } from '../support/signInActions';
+import { fillField, pressButton } from '../support/screenActions';
 import { SERVER_ONLY_BARCODE, UNKNOWN_BARCODE } from '../support/testDiary';
 
 afterEach(() => jest.restoreAllMocks());

@@ -2,11 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import type { FakePlatform } from '../../dev/fakes/fakePlatform';
 import { renderApp } from '../support/renderApp';
-import {
-  findTodayTab,
-  pressButton,
-  submitCredentials,
-} from '../support/signInActions';
+import { pressButton } from '../support/screenActions';
+import { findTodayTab, submitCredentials } from '../support/signInActions';
 import { createTestPatient } from '../support/testUsers';
 
 async function revokeSession(platform: FakePlatform, userId: string) {

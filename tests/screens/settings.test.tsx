@@ -1,13 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { type FakePlatform } from '../../dev/fakes/fakePlatform';
-import { selectOption } from '../support/diaryActions';
 import { renderApp } from '../support/renderApp';
+import { fillField, pressButton, selectRadio } from '../support/screenActions';
 import {
   findSwitch,
   pressSwitch,
   renderSettings,
 } from '../support/settingsActions';
-import { fillField, pressButton } from '../support/signInActions';
 import { createTestOrder, setTestOpenDate } from '../support/testOrders';
 import { readServerProfile, saveServerProfile } from '../support/testProfiles';
 import { createTestPatient, type TestUser } from '../support/testUsers';
@@ -143,7 +142,7 @@ it('connects and disconnects the health store', async () => {
 it('saves the weight unit to the account', async () => {
   const { patient } = await renderSettings();
 
-  await selectOption('Stones and pounds');
+  await selectRadio('Stones and pounds');
 
   await waitForServerProfile(patient, { weightUnit: 'stone' });
 });
@@ -152,7 +151,7 @@ it('keeps the previous setting when storage rejects the write', async () => {
   const { platform } = await renderSettings();
   platform.keyValueStorage.setRejectWrites(true);
 
-  await selectOption('Stones and pounds');
+  await selectRadio('Stones and pounds');
 
   await screen.findByText(/We couldn't save that/);
   expect(screen.getByRole('radio', { name: 'Kilograms' })).toBeChecked();
@@ -160,7 +159,7 @@ it('keeps the previous setting when storage rejects the write', async () => {
 
 it('applies the saved appearance before the splash hides', async () => {
   const { platform } = await renderSettings();
-  await selectOption('Dark');
+  await selectRadio('Dark');
   // The OS does not keep the preference across launches.
   act(() => platform.appearance.setPreference('system'));
   const schemesAtHide: string[] = [];

@@ -6,12 +6,12 @@ import {
   findOrderConfirmation,
   payWithCard,
   renderOrdersTab,
-  tapButton,
 } from '../support/orderActions';
 import {
   createReorderPatient,
   listChargedAmounts,
 } from '../support/orderPatients';
+import { pressButton } from '../support/screenActions';
 import { deleteShopProducts, saveShopProduct } from '../support/shopProducts';
 import { createTestOrder, listServerOrders } from '../support/testOrders';
 import type { TestUser } from '../support/testUsers';
@@ -25,9 +25,9 @@ it('pays for an unpaid supplement order without a check-in', async () => {
   });
   await renderOrdersTab({ patient });
 
-  await tapButton('Finish and pay');
-  await tapButton('Continue');
-  await tapButton('Pay £12.00');
+  await pressButton('Finish and pay');
+  await pressButton('Continue');
+  await pressButton('Pay £12.00');
 
   await findOrderConfirmation();
   expect(await listServerOrders(patient)).toMatchObject([
@@ -44,23 +44,23 @@ describe('with one product in the basket', () => {
     product = await saveShopProduct({ name: 'Acerola', pricePence: 500 });
     patient = await createReorderPatient();
     ({ platform } = await renderOrdersTab({ patient }));
-    await tapButton(/Supplements/);
-    await tapButton('Add Acerola to basket');
+    await pressButton(/Supplements/);
+    await pressButton('Add Acerola to basket');
   });
 
   async function openPaymentStep(): Promise<void> {
-    await tapButton('Open basket');
-    await tapButton('Check out');
-    await tapButton('Continue');
+    await pressButton('Open basket');
+    await pressButton('Check out');
+    await pressButton('Continue');
     await screen.findByText(/^Visa ending/);
   }
 
   it('keeps the quantity after a restart', async () => {
-    await tapButton('Acerola, 1 in basket');
-    await tapButton('One more Acerola');
+    await pressButton('Acerola, 1 in basket');
+    await pressButton('One more Acerola');
 
     await renderOrdersTab({ platform });
-    await tapButton(/Supplements/);
+    await pressButton(/Supplements/);
 
     expect(await screen.findByText('Basket · 2 items · £10.00')).toBeVisible();
   });
@@ -68,7 +68,7 @@ describe('with one product in the basket', () => {
   it('undoes a change that storage rejects', async () => {
     platform.keyValueStorage.setRejectWrites(true);
 
-    await tapButton('Add Acerola to basket');
+    await pressButton('Add Acerola to basket');
 
     expect(await screen.findByText(/We couldn't save that/)).toBeOnTheScreen();
     expect(screen.getByText('Basket · 1 item · £5.00')).toBeVisible();
@@ -77,10 +77,10 @@ describe('with one product in the basket', () => {
   it('empties the basket after payment', async () => {
     await openPaymentStep();
 
-    await tapButton('Pay £5.00');
-    await tapButton('Done');
-    await tapButton(/From our partner range/);
-    await tapButton('Open basket');
+    await pressButton('Pay £5.00');
+    await pressButton('Done');
+    await pressButton(/From our partner range/);
+    await pressButton('Open basket');
 
     expect(screen.getByText('Your basket is empty')).toBeVisible();
   });
@@ -90,7 +90,7 @@ describe('with one product in the basket', () => {
     await payWithCard(FAKE_CARDS.declines);
     await screen.findByText(/Try another card/);
     await renderOrdersTab({ platform });
-    await tapButton(/From our partner range/);
+    await pressButton(/From our partner range/);
 
     await openPaymentStep();
     await payWithCard(FAKE_CARDS.succeeds);
@@ -103,7 +103,7 @@ describe('with one product in the basket', () => {
     await openPaymentStep();
     await act(() => saveShopProduct({ ...product, pricePence: 650 }));
 
-    await tapButton('Pay £5.00');
+    await pressButton('Pay £5.00');
 
     expect(await screen.findByText('Acerola is now £6.50')).toBeVisible();
     expect(await listChargedAmounts(patient)).toEqual([]);

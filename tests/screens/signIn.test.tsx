@@ -3,13 +3,8 @@ import { EMULATOR_PROJECT_ID } from '../../dev/emulatorProject';
 import { readPorts } from '../../dev/nodeEnvironment';
 import { getLoopbackUrl } from '../../dev/ports';
 import { renderApp, TEST_WEBSITE_URL } from '../support/renderApp';
-import {
-  fillField,
-  findTodayTab,
-  pressButton,
-  pressElement,
-  submitCredentials,
-} from '../support/signInActions';
+import { fillField, pressButton, pressElement } from '../support/screenActions';
+import { findTodayTab, submitCredentials } from '../support/signInActions';
 import {
   createTestPatient,
   createTestStaff,

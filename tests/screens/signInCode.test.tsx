@@ -3,7 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { renderApp } from '../support/renderApp';
-import { fillField, findTodayTab, pressButton } from '../support/signInActions';
+import { fillField, pressButton } from '../support/screenActions';
+import { findTodayTab } from '../support/signInActions';
 import { createWrongCode, fetchNewestCode } from '../support/signInCodes';
 import { createTestPatient } from '../support/testUsers';
 

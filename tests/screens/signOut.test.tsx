@@ -1,17 +1,14 @@
 import { getLocalDate } from '@sorrel/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { FakePlatform } from '../../dev/fakes/fakePlatform';
-import { findEntry, selectOption } from '../support/diaryActions';
+import { findEntry } from '../support/diaryActions';
 import { renderApp } from '../support/renderApp';
+import { pressButton, pressTab, selectRadio } from '../support/screenActions';
 import {
   renderSettings,
   signOutFromSettings,
 } from '../support/settingsActions';
-import {
-  pressButton,
-  pressTab,
-  submitCredentials,
-} from '../support/signInActions';
+import { submitCredentials } from '../support/signInActions';
 import { saveServerEntries } from '../support/testDiary';
 import { createTestMessage } from '../support/testMessages';
 import { readServerProfile } from '../support/testProfiles';
@@ -41,7 +38,7 @@ async function switchAccounts() {
   await pressButton('Save photo');
   await screen.findByLabelText(PHOTO_LABEL);
   await pressButton('Settings');
-  await selectOption('Stones and pounds');
+  await selectRadio('Stones and pounds');
   await signOutFromSettings();
 
   await setOnline(platform, true);
@@ -53,7 +50,7 @@ async function switchAccounts() {
 it('warns about unsynced changes until they have synced', async () => {
   const { platform } = await renderSettings();
   await setOnline(platform, false);
-  await selectOption('Stones and pounds');
+  await selectRadio('Stones and pounds');
 
   await pressButton('Sign out');
   expect(screen.getByText("1 change hasn't synced yet")).toBeOnTheScreen();

@@ -2,9 +2,9 @@ import { createDefaultProfile, DEFAULT_MACRO_TARGETS } from '@sorrel/domain';
 import { act, screen } from '@testing-library/react-native';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
-import { findEntry, openDiary, selectOption } from '../support/diaryActions';
+import { findEntry, openDiary } from '../support/diaryActions';
 import { renderApp } from '../support/renderApp';
-import { fillField, pressButton } from '../support/signInActions';
+import { fillField, pressButton, selectRadio } from '../support/screenActions';
 import { createTestFoodEntry, TEST_FOOD } from '../support/testRecords';
 import { createTestPatient } from '../support/testUsers';
 
@@ -183,7 +183,7 @@ it('copies a meal to another meal on another day', async () => {
 
   await pressButton('Copy breakfast to another day');
   await pressButton('Saturday 13 March');
-  await selectOption('Lunch');
+  await selectRadio('Lunch');
   await pressButton('Copy to lunch on 13 Mar');
 
   await pressButton('Choose a day');

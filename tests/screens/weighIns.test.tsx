@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { renderApp } from '../support/renderApp';
 import { renderProgress } from '../support/renderProgress';
-import { fillField, pressButton, pressTab } from '../support/signInActions';
+import { fillField, pressButton, pressTab } from '../support/screenActions';
 import { createTestWeighIn } from '../support/testRecords';
 
 const TWO_WEIGH_INS = [

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { renderApp } from './renderApp';
-import { fillField, findTodayTab, pressButton } from './signInActions';
+import { fillField, pressButton } from './screenActions';
+import { findTodayTab } from './signInActions';
 import { createTestPatient } from './testUsers';
 
 export const TEST_PHOTO_ID = 'photo-1';

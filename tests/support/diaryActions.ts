@@ -5,7 +5,12 @@ import {
   type FakePlatform,
 } from '../../dev/fakes/fakePlatform';
 import { renderApp } from './renderApp';
-import { fillField, pressButton, pressElement } from './signInActions';
+import {
+  fillField,
+  pressButton,
+  pressElement,
+  selectRadio,
+} from './screenActions';
 import { saveServerEntries } from './testDiary';
 import { TEST_NOW_MS } from './testRecords';
 import { createTestPatient } from './testUsers';
@@ -21,17 +26,13 @@ export async function openDiary(entries: FoodEntry[] = []) {
   return { patient, platform };
 }
 
-export async function selectOption(name: string | RegExp): Promise<void> {
-  await pressElement(await screen.findByRole('radio', { name }));
-}
-
 export async function searchFood(query: string): Promise<void> {
   await pressButton('Add food');
   fillField('Search foods', query);
 }
 
 export async function enterGrams(text: string): Promise<void> {
-  await selectOption('Grams');
+  await selectRadio('Grams');
   fillField('Amount in grams', text);
 }
 

@@ -4,7 +4,7 @@ import {
   type FakePlatform,
 } from '../../dev/fakes/fakePlatform';
 import { renderApp } from './renderApp';
-import { pressButton, pressElement, pressTab } from './signInActions';
+import { pressButton, pressElement, pressTab } from './screenActions';
 import {
   createPatientWithHabits,
   listServerIds,

@@ -1,6 +1,7 @@
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { renderApp } from './renderApp';
-import { findTodayTab, pressButton } from './signInActions';
+import { pressButton } from './screenActions';
+import { findTodayTab } from './signInActions';
 import { createPatientWithLock } from './testProfiles';
 
 export const LOCK_TITLE = 'Sorrel is locked';

@@ -1,7 +1,7 @@
 import type { SavedCard } from '@sorrel/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, type RenderedApp } from './renderApp';
-import { fillField, pressTab } from './signInActions';
+import { fillField, pressButton, pressTab, selectRadio } from './screenActions';
 
 export async function renderOrdersTab(
   options: Parameters<typeof renderApp>[0],
@@ -9,18 +9,6 @@ export async function renderOrdersTab(
   const app = await renderApp(options);
   await pressTab('Orders');
   return app;
-}
-
-/** Unlike pressButton, this skips the 130 ms for which userEvent holds a press. */
-export async function tapButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
-
-export async function selectRadio(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 export function answerCheckInQuestions(): void {
@@ -31,19 +19,19 @@ export function answerCheckInQuestions(): void {
 
 /** Goes from the Orders tab to the loaded payment step of a reorder. */
 export async function openReorderPayment(): Promise<void> {
-  await tapButton('Reorder');
+  await pressButton('Reorder');
   fillField('Your current weight', '92,1');
   answerCheckInQuestions();
-  await tapButton('Continue');
+  await pressButton('Continue');
   await screen.findByRole('radio', { name: /12 Example Road/ });
-  await tapButton('Continue');
+  await pressButton('Continue');
   await screen.findByRole('button', { name: 'Pay £149.00' });
 }
 
 export async function payWithCard({ brand, last4 }: SavedCard): Promise<void> {
-  await tapButton('Change card');
+  await pressButton('Change card');
   await selectRadio(`${brand} ending ${last4}`);
-  await tapButton(/^Pay £/);
+  await pressButton(/^Pay £/);
 }
 
 export function findOrderConfirmation() {

@@ -4,7 +4,7 @@ import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { writeSeedBadges } from '../../dev/seed/writeSeedBadges';
 import { writeSeedRecords } from '../../dev/seed/writeSeedRecords';
 import { renderApp } from './renderApp';
-import { pressTab } from './signInActions';
+import { pressTab } from './screenActions';
 import { TEST_NOW_MS } from './testRecords';
 import { createTestPatient } from './testUsers';
 

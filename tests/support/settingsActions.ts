@@ -4,7 +4,7 @@ import {
   type FakePlatform,
 } from '../../dev/fakes/fakePlatform';
 import { renderApp } from './renderApp';
-import { pressButton, pressElement } from './signInActions';
+import { pressButton, pressElement } from './screenActions';
 import { createTestPatient, type TestUser } from './testUsers';
 
 export async function renderSettings(
