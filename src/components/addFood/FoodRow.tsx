@@ -1,9 +1,12 @@
-import { formatCompactAmount, formatFoodSummary } from '@sorrel/domain';
-import type { ReactNode } from 'react';
+import {
+  formatCompactAmount,
+  formatFoodSummary,
+  type FoodEntry,
+} from '@sorrel/domain';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { FoodListRow } from '../../hooks/diary/foodListRows';
-import type { QuickAdd } from '../../hooks/diary/useQuickAdd';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { Icon } from '../Icon';
@@ -14,15 +17,23 @@ import { getFoodIcon } from './foodIcons';
 
 interface FoodRowProps {
   row: FoodListRow;
-  quickAdd: QuickAdd;
+  addedEntry: FoodEntry | undefined;
+  onAdd: (row: FoodListRow) => void;
+  onUndo: (entry: FoodEntry) => void;
   onOpen: (row: FoodListRow) => void;
 }
 
-export function FoodRow({ row, quickAdd, onOpen }: FoodRowProps): ReactNode {
+/** Memoized, so that logging a food re-renders only its own row. */
+export const FoodRow = memo(function FoodRow({
+  row,
+  addedEntry,
+  onAdd,
+  onUndo,
+  onOpen,
+}: FoodRowProps): ReactNode {
   const { food, amount } = row;
   const summary = formatFoodSummary(food);
   const amountText = formatCompactAmount(amount, food.unit);
-  const addedEntry = quickAdd.findAddedEntry(row);
   return (
     <Row gap="xs" align="stretch">
       <Touchable
@@ -43,9 +54,7 @@ export function FoodRow({ row, quickAdd, onOpen }: FoodRowProps): ReactNode {
       {row.canQuickAdd && (
         <Touchable
           aria-label={`${addedEntry ? 'Remove' : 'Add'} ${food.name}, ${amountText}`}
-          onPress={() =>
-            addedEntry ? quickAdd.undoEntry(addedEntry) : quickAdd.addFood(row)
-          }
+          onPress={() => (addedEntry ? onUndo(addedEntry) : onAdd(row))}
           style={styles.addButton}
         >
           <Icon
@@ -64,7 +73,7 @@ export function FoodRow({ row, quickAdd, onOpen }: FoodRowProps): ReactNode {
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   details: {

@@ -1,5 +1,5 @@
 import type { FoodEntry, MealSlot, MeasuredFood } from '@sorrel/domain';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useSingleFlight } from '../useSingleFlight';
 import { useDiaryWriter } from './useDiaryWriter';
 
@@ -28,21 +28,26 @@ export function useQuickAdd(slot: MealSlot, onAdded: () => void): QuickAdd {
     );
   }
 
-  function addFood(item: MeasuredFood): Promise<void> {
-    return runSingleFlight(async () => {
-      const entry = buildEntry(item, slot);
-      if (await saveEntries([entry])) {
-        setAddedEntries(entries => [...entries, entry]);
-        onAdded();
-      }
-    });
-  }
+  const addFood = useCallback(
+    (item: MeasuredFood) =>
+      runSingleFlight(async () => {
+        const entry = buildEntry(item, slot);
+        if (await saveEntries([entry])) {
+          setAddedEntries(entries => [...entries, entry]);
+          onAdded();
+        }
+      }),
+    [runSingleFlight, buildEntry, saveEntries, slot, onAdded],
+  );
 
-  async function undoEntry(entry: FoodEntry): Promise<void> {
-    if (await deleteEntries([entry])) {
-      setAddedEntries(entries => entries.filter(({ id }) => id !== entry.id));
-    }
-  }
+  const undoEntry = useCallback(
+    async (entry: FoodEntry) => {
+      if (await deleteEntries([entry])) {
+        setAddedEntries(entries => entries.filter(({ id }) => id !== entry.id));
+      }
+    },
+    [deleteEntries],
+  );
 
   return { addedEntries, findAddedEntry, addFood, undoEntry };
 }

@@ -1,5 +1,5 @@
 import { capitalizeFirstLetter, formatShortDate } from '@sorrel/domain';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { AddedFoodFooter } from '../../components/addFood/AddedFoodFooter';
 import { FoodListView } from '../../components/addFood/FoodListView';
 import {
@@ -9,6 +9,7 @@ import {
 import { MealMenu } from '../../components/addFood/MealMenu';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import type { FoodListRow } from '../../hooks/diary/foodListRows';
 import { useFoodList } from '../../hooks/diary/useFoodList';
 import { useQuickAdd } from '../../hooks/diary/useQuickAdd';
 import { useToday } from '../../hooks/useToday';
@@ -23,7 +24,16 @@ export function AddFoodScreen({
   const searchBarRef = useRef<FoodSearchBarHandle>(null);
   const [query, setQuery] = useState('');
   const list = useFoodList(query);
-  const quickAdd = useQuickAdd(slot, () => searchBarRef.current?.selectQuery());
+  const selectQuery = useCallback(
+    () => searchBarRef.current?.selectQuery(),
+    [],
+  );
+  const openPortion = useCallback(
+    ({ food, amount }: FoodListRow) =>
+      navigation.navigate('Portion', { ...slot, food, amount }),
+    [navigation, slot],
+  );
+  const quickAdd = useQuickAdd(slot, selectQuery);
   const lastEntry = quickAdd.addedEntries.at(-1);
 
   return (
@@ -49,9 +59,7 @@ export function AddFoodScreen({
       <FoodListView
         list={list}
         quickAdd={quickAdd}
-        onOpenRow={({ food, amount }) =>
-          navigation.navigate('Portion', { ...slot, food, amount })
-        }
+        onOpenRow={openPortion}
         onCreateFood={() =>
           navigation.navigate('CustomFood', {
             ...slot,
