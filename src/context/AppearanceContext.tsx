@@ -1,7 +1,6 @@
 import {
   createContext,
   useCallback,
-  useContext,
   useEffect,
   useState,
   type ReactNode,
@@ -16,6 +15,7 @@ import {
 } from '../storage/devicePreferences';
 import { useServices } from './ServicesContext';
 import { ThemeProvider } from './ThemeContext';
+import { useRequiredContext } from './useRequiredContext';
 
 interface AppearanceSetting {
   preference: ColorSchemePreference;
@@ -75,11 +75,5 @@ export function AppearanceProvider({
 }
 
 export function useAppearanceSetting(): AppearanceSetting {
-  const setting = useContext(AppearanceContext);
-  if (setting === null) {
-    throw new Error(
-      'useAppearanceSetting requires an AppearanceProvider ancestor',
-    );
-  }
-  return setting;
+  return useRequiredContext(AppearanceContext, 'AppearanceProvider');
 }

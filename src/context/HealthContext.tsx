@@ -1,15 +1,10 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useMemo, type ReactNode } from 'react';
 import { createHealthCacheStore } from '../storage/device/healthCache';
 import { HealthConnection } from '../storage/device/HealthConnection';
 import { useServices } from './ServicesContext';
 import { useUserId } from './SessionContext';
 import { useSyncEngine } from './SyncContext';
+import { useRequiredContext } from './useRequiredContext';
 
 const HealthContext = createContext<HealthConnection | null>(null);
 
@@ -38,9 +33,5 @@ export function HealthProvider({
 }
 
 export function useHealthConnection(): HealthConnection {
-  const connection = useContext(HealthContext);
-  if (connection === null) {
-    throw new Error('useHealthConnection requires a HealthProvider ancestor');
-  }
-  return connection;
+  return useRequiredContext(HealthContext, 'HealthProvider');
 }

@@ -1,15 +1,10 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useMemo, type ReactNode } from 'react';
 import { FirestoreMessageServer } from '../services/message.service';
 import { MESSAGE_HISTORY_VALUE } from '../storage/messageValues';
 import { createValueStore } from '../storage/valueStore';
 import { MessageFeed } from '../sync/MessageFeed';
 import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
 
 const MessageFeedContext = createContext<MessageFeed | null>(null);
 
@@ -39,9 +34,5 @@ export function MessageFeedProvider({
 }
 
 export function useMessageFeed(): MessageFeed {
-  const feed = useContext(MessageFeedContext);
-  if (!feed) {
-    throw new Error('useMessageFeed requires a MessageFeedProvider ancestor');
-  }
-  return feed;
+  return useRequiredContext(MessageFeedContext, 'MessageFeedProvider');
 }

@@ -3,13 +3,7 @@ import {
   checkoutDraftSchema,
   orderOverviewSchema,
 } from '@sorrel/domain';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useMemo, type ReactNode } from 'react';
 import type { AppServices } from '../config/appServices';
 import { logFailure } from '../helpers/logFailure';
 import { subscribeToOrderOverview } from '../services/order.service';
@@ -19,6 +13,7 @@ import { createValueStore } from '../storage/valueStore';
 import { OrderFeed } from '../sync/OrderFeed';
 import { useServices } from './ServicesContext';
 import { useUserId } from './SessionContext';
+import { useRequiredContext } from './useRequiredContext';
 
 interface OrderStores {
   orderFeed: OrderFeed;
@@ -89,9 +84,5 @@ export function OrdersProvider({
 }
 
 export function useOrderStores(): OrderStores {
-  const stores = useContext(OrdersContext);
-  if (stores === null) {
-    throw new Error('useOrderStores requires an OrdersProvider ancestor');
-  }
-  return stores;
+  return useRequiredContext(OrdersContext, 'OrdersProvider');
 }

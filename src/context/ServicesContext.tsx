@@ -1,10 +1,6 @@
-import {
-  createContext,
-  useContext,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import type { AppServices } from '../config/appServices';
+import { useRequiredContext } from './useRequiredContext';
 
 const ServicesContext = createContext<AppServices | null>(null);
 
@@ -21,9 +17,5 @@ export function ServicesProvider({
 }
 
 export function useServices(): AppServices {
-  const services = useContext(ServicesContext);
-  if (services === null) {
-    throw new Error('useServices requires a ServicesProvider ancestor');
-  }
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesProvider');
 }

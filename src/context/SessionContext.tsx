@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, type ReactNode } from 'react';
+import { createContext, useCallback, type ReactNode } from 'react';
 import { useDeletedAccountWipe } from '../hooks/account/useDeletedAccountWipe';
 import {
   useSessionController,
@@ -6,6 +6,7 @@ import {
   type SessionController,
 } from '../hooks/account/useSessionController';
 import { useSessionExpiry } from '../hooks/account/useSessionExpiry';
+import { useRequiredContext } from './useRequiredContext';
 
 const SessionContext = createContext<SessionController | null>(null);
 
@@ -29,11 +30,7 @@ export function SessionProvider({
 }
 
 export function useSessionContext(): SessionController {
-  const controller = useContext(SessionContext);
-  if (controller === null) {
-    throw new Error('useSessionContext requires a SessionProvider ancestor');
-  }
-  return controller;
+  return useRequiredContext(SessionContext, 'SessionProvider');
 }
 
 /** For components under SignedInApp. */

@@ -2,7 +2,6 @@ import {
   createContext,
   Fragment,
   useCallback,
-  useContext,
   useId,
   useLayoutEffect,
   useState,
@@ -10,6 +9,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToastControls } from './ToastContext';
+import { useRequiredContext } from './useRequiredContext';
 
 /** A null element removes the sheet. */
 type SetSheet = (sheetId: string, element: ReactNode) => void;
@@ -55,10 +55,7 @@ export function SheetProvider({
 
 /** Renders children in the SheetProvider, so they see only the contexts above it. */
 export function SheetPortal({ children }: { children: ReactNode }): ReactNode {
-  const setSheet = useContext(SheetContext);
-  if (setSheet === null) {
-    throw new Error('SheetPortal requires a SheetProvider ancestor');
-  }
+  const setSheet = useRequiredContext(SheetContext, 'SheetProvider');
   const { dismissActionToast } = useToastControls();
   useLayoutEffect(() => {
     dismissActionToast();

@@ -1,6 +1,5 @@
 import {
   createContext,
-  useContext,
   useEffect,
   useMemo,
   type ReactElement,
@@ -9,6 +8,7 @@ import {
 import { FirestoreRecordServer } from '../services/record.service';
 import { SyncEngine } from '../sync/SyncEngine';
 import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
 
 const SyncContext = createContext<SyncEngine | null>(null);
 
@@ -47,9 +47,5 @@ export function SyncProvider({
 }
 
 export function useSyncEngine(): SyncEngine {
-  const engine = useContext(SyncContext);
-  if (!engine) {
-    throw new Error('useSyncEngine requires a SyncProvider ancestor');
-  }
-  return engine;
+  return useRequiredContext(SyncContext, 'SyncProvider');
 }

@@ -1,12 +1,12 @@
 import {
   createContext,
-  useContext,
   useEffect,
   useMemo,
   useState,
   type ReactNode,
 } from 'react';
 import { Toast, type ToastProps } from '../components/Toast';
+import { useRequiredContext } from './useRequiredContext';
 
 const TOAST_DURATION_MS = 3_500;
 const LONG_TOAST_DURATION_MS = 8_000;
@@ -91,11 +91,7 @@ export function ToastProvider({
 }
 
 export function useToastControls(): ToastControls {
-  const controls = useContext(ToastContext);
-  if (controls === null) {
-    throw new Error('useToastControls requires a ToastProvider ancestor');
-  }
-  return controls;
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
 export function useShowToast(): ShowToast {
