@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { BarcodeLookupState } from '../../hooks/scan/useBarcodeScan';
 import { Button } from '../Button';
-import { ScanPanel } from './ScanPanel';
+import { CameraPanel } from '../CameraPanel';
 
 interface LookupPanelProps {
   lookup: BarcodeLookupState;
@@ -44,7 +44,7 @@ export function LookupPanel({
   switch (lookup.status) {
     case 'loading':
       return (
-        <ScanPanel
+        <CameraPanel
           icon="barcode-scan"
           tone="primary"
           title="Looking it up…"
@@ -56,11 +56,11 @@ export function LookupPanel({
             label="Cancel"
             onPress={onScanAgain}
           />
-        </ScanPanel>
+        </CameraPanel>
       );
     case 'notFound':
       return (
-        <ScanPanel
+        <CameraPanel
           icon="barcode-off"
           tone="warning"
           title="Not found — search instead"
@@ -68,11 +68,11 @@ export function LookupPanel({
         >
           {searchButton}
           {otherButtons}
-        </ScanPanel>
+        </CameraPanel>
       );
     case 'offline':
       return (
-        <ScanPanel
+        <CameraPanel
           icon="cloud-off-outline"
           tone="neutral"
           title="You're offline"
@@ -80,11 +80,11 @@ export function LookupPanel({
         >
           {searchButton}
           {otherButtons}
-        </ScanPanel>
+        </CameraPanel>
       );
     case 'failed':
       return (
-        <ScanPanel
+        <CameraPanel
           icon="alert-outline"
           tone="warning"
           title="We couldn't look that up"
@@ -92,7 +92,7 @@ export function LookupPanel({
         >
           <Button icon="refresh" label="Try again" onPress={onRetry} />
           {otherButtons}
-        </ScanPanel>
+        </CameraPanel>
       );
   }
 }

@@ -1,10 +1,11 @@
 import { getDefaultAmount, type Food } from '@sorrel/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { CameraAccessPanel } from '../../components/CameraAccessPanel';
 import { CameraScreenLayout } from '../../components/CameraScreenLayout';
 import { IconButton } from '../../components/IconButton';
 import { BarcodeEntrySheet } from '../../components/scan/BarcodeEntrySheet';
-import { CameraAccessPanel } from '../../components/scan/CameraAccessPanel';
 import { LookupPanel } from '../../components/scan/LookupPanel';
 import { Viewfinder } from '../../components/scan/Viewfinder';
 import { useServices } from '../../context/ServicesContext';
@@ -86,7 +87,18 @@ export function ScanScreen({
           onScanAgain={resetScan}
         />
       ) : (
-        <CameraAccessPanel status={camera.status} onSearch={openSearch} />
+        <CameraAccessPanel
+          status={camera.status}
+          deniedMessage="Allow it in Settings to scan barcodes. No picture is saved or sent."
+          unavailableMessage="You can type the barcode's number, or search by name."
+        >
+          <Button
+            variant={camera.status === 'denied' ? 'secondary' : 'primary'}
+            icon="magnify"
+            label="Search by name"
+            onPress={openSearch}
+          />
+        </CameraAccessPanel>
       )}
       <BarcodeEntrySheet
         isOpen={isTypingNumber}

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CameraAccessPanel } from '../../components/CameraAccessPanel';
 import { CameraScreenLayout } from '../../components/CameraScreenLayout';
 import { Illustration } from '../../components/illustrations/Illustration';
-import { PhotoCameraAccessPanel } from '../../components/photos/PhotoCameraAccessPanel';
+import { ChoosePhotoButton } from '../../components/photos/ChoosePhotoButton';
 import { ShutterControls } from '../../components/photos/ShutterControls';
 import { useServices } from '../../context/ServicesContext';
 import { useShowToast } from '../../context/ToastContext';
@@ -73,7 +74,13 @@ export function PhotoCameraScreen({
           {camera.status !== 'pending' && <Illustration name="camera" />}
         </View>
       )}
-      <PhotoCameraAccessPanel status={camera.status} onPicked={openForm} />
+      <CameraAccessPanel
+        status={camera.status}
+        deniedMessage="Allow it in Settings to take a photo. Photos never leave this phone."
+        unavailableMessage="You can still add a photo from your library."
+      >
+        <ChoosePhotoButton onPicked={openForm} />
+      </CameraAccessPanel>
     </CameraScreenLayout>
   );
 }

@@ -1,51 +1,51 @@
 import type { ReactNode } from 'react';
-import { useServices } from '../../context/ServicesContext';
-import type { CameraAccess } from '../../hooks/useCameraAccess';
-import { Button } from '../Button';
-import { ScanPanel } from './ScanPanel';
+import { useServices } from '../context/ServicesContext';
+import type { CameraAccess } from '../hooks/useCameraAccess';
+import { Button } from './Button';
+import { CameraPanel } from './CameraPanel';
 
 interface CameraAccessPanelProps {
   status: CameraAccess['status'];
-  onSearch: () => void;
+  deniedMessage: string;
+  unavailableMessage: string;
+  /** The button of the action that needs no camera. */
+  children: ReactNode;
 }
 
 /** Renders nothing unless the camera is denied or unavailable. */
 export function CameraAccessPanel({
   status,
-  onSearch,
+  deniedMessage,
+  unavailableMessage,
+  children,
 }: CameraAccessPanelProps): ReactNode {
   const { linkOpener } = useServices();
   if (status === 'denied') {
     return (
-      <ScanPanel
+      <CameraPanel
         icon="camera-off-outline"
         tone="warning"
         title="Camera access is off"
-        message="Allow it in Settings to scan barcodes. No picture is saved or sent."
+        message={deniedMessage}
       >
         <Button
           label="Open Settings"
           onPress={() => linkOpener.openSettings()}
         />
-        <Button
-          variant="secondary"
-          icon="magnify"
-          label="Search by name"
-          onPress={onSearch}
-        />
-      </ScanPanel>
+        {children}
+      </CameraPanel>
     );
   }
   if (status === 'unavailable') {
     return (
-      <ScanPanel
+      <CameraPanel
         icon="camera-off-outline"
         tone="neutral"
         title="No camera available"
-        message="You can type the barcode's number, or search by name."
+        message={unavailableMessage}
       >
-        <Button icon="magnify" label="Search by name" onPress={onSearch} />
-      </ScanPanel>
+        {children}
+      </CameraPanel>
     );
   }
   return null;

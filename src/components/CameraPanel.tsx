@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Tone } from '../../constants/colors';
-import { RADII, SPACING } from '../../constants/layout';
-import { createThemedStyles } from '../../helpers/createThemedStyles';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { AppText } from '../AppText';
-import { Column } from '../Column';
-import type { IconName } from '../Icon';
-import { IconDisc } from '../IconDisc';
-import { Row } from '../Row';
+import type { Tone } from '../constants/colors';
+import { RADII, SPACING } from '../constants/layout';
+import { createThemedStyles } from '../helpers/createThemedStyles';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { AppText } from './AppText';
+import { Column } from './Column';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Row } from './Row';
 
-interface ScanPanelProps {
+interface CameraPanelProps {
   icon: IconName;
   tone: Tone;
   title: string;
@@ -20,13 +20,13 @@ interface ScanPanelProps {
   children: ReactNode;
 }
 
-export function ScanPanel({
+export function CameraPanel({
   icon,
   tone,
   title,
   message,
   children,
-}: ScanPanelProps): ReactNode {
+}: CameraPanelProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   useAnnouncement(title);
