@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getLocalDate, getWeekStart } from '@sorrel/domain';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
-import { findDocumentsContaining } from '../support/scanFirestore';
+import { findPathsContaining, scanFirestore } from '../support/scanFirestore';
 import {
   createPatientWithHabits,
   FIRST_MEAL_BADGE,
@@ -37,7 +37,7 @@ async function connectHealthStore(page: Page, walkTimeMs: number) {
 /** Returns every server document that mentions the patient's uid, by path. */
 async function readPatientDocuments({ uid }: TestUser) {
   const { firestore } = getEmulatorAdmin();
-  const paths = await findDocumentsContaining([uid]);
+  const paths = findPathsContaining(await scanFirestore(), [uid]);
   const snapshots = await firestore.getAll(
     ...paths.map(path => firestore.doc(path)),
   );

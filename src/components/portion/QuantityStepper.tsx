@@ -5,7 +5,7 @@ import {
 } from '@sorrel/domain';
 import { useState, type ReactNode } from 'react';
 import { TextInput } from 'react-native';
-import { RADII, SPACING } from '../../constants/layout';
+import { RADII } from '../../constants/layout';
 import {
   MAX_FIXED_SHAPE_FONT_SCALE,
   TEXT_VARIANTS,
