@@ -1,5 +1,6 @@
 import { formatCount } from '@sorrel/domain';
 import type { ReactNode } from 'react';
+import { useCorruptMutationNotice } from '../hooks/sync/useCorruptMutationNotice';
 import { useSyncStatus } from '../hooks/sync/useSyncStatus';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { Banner } from './Banner';
@@ -27,6 +28,17 @@ export function SyncStatusBanner(): ReactNode {
     hasPullFailed,
     retrySync,
   } = useSyncStatus();
+  const corruptionNotice = useCorruptMutationNotice();
+  if (corruptionNotice.isVisible) {
+    return (
+      <Banner
+        tone="warning"
+        title="A recent change couldn't be read"
+        message="Check your latest entries, and add anything that's missing."
+        action={{ label: 'Dismiss', onPress: corruptionNotice.dismissNotice }}
+      />
+    );
+  }
   if (!isOnline) {
     return (
       <OfflineBanner

@@ -18,6 +18,7 @@ export class Outbox<T extends RecordType> {
   private readonly refusedMutations = new WeakSet<RecordMutation<T>>();
   private readonly namePrefix: string;
   private nextSequence = 0;
+  private corruptCount = 0;
 
   constructor(
     private readonly storage: AccountStorage,
@@ -29,14 +30,19 @@ export class Outbox<T extends RecordType> {
 
   /** A corrupt mutation is skipped and stays in storage. */
   async open(storedNames: readonly string[]): Promise<void> {
-    const { values } = await this.storage.readValues(
+    const { values, corruptNames } = await this.storage.readValues(
       storedNames.filter(name => name.startsWith(this.namePrefix)),
       createMutationSchema(this.type),
     );
+    this.corruptCount = corruptNames.length;
     for (const mutation of values.values()) {
       this.mutationsById.set(mutation.version.id, mutation);
       this.nextSequence = Math.max(this.nextSequence, mutation.sequence + 1);
     }
+  }
+
+  countCorruptMutations(): number {
+    return this.corruptCount;
   }
 
   findMutation(id: string): RecordMutation<T> | undefined {

@@ -139,6 +139,14 @@ export class RecordStore {
     );
   }
 
+  countCorruptMutations(): number {
+    return RECORD_TYPES.reduce(
+      (count, type) =>
+        count + this.database.tables[type].outbox.countCorruptMutations(),
+      0,
+    );
+  }
+
   private async runWrite<T>(write: () => Promise<T>): Promise<T> {
     const result = await this.database.runExclusive(write);
     this.onWrite();

@@ -117,6 +117,20 @@ it.each(['sorrel.session', 'firebase:authUser'])(
   },
 );
 
+it('tells the patient when a mutation in the outbox is corrupt', async () => {
+  const { patient, platform } = await createUsedPhone();
+  await platform.keyValueStorage.setItem(
+    `sorrel/accounts/${patient.uid}/v1/outbox/foodEntries/corrupt`,
+    '{"truncated',
+  );
+
+  await renderApp({ platform });
+
+  expect(
+    await screen.findByText("A recent change couldn't be read"),
+  ).toBeVisible();
+});
+
 describe('Try again on the error screen', () => {
   beforeEach(() => {
     // React logs the error that a boundary catches.
