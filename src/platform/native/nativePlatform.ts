@@ -3,6 +3,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { logFailure } from '../../helpers/logFailure';
 import type { PlatformServices } from '../platformServices';
 import { fileSystemPhotoStore } from './fileSystemPhotoStore';
 import { createKeychainSecureStorage } from './keychainSecureStorage';
@@ -38,7 +39,10 @@ export function createNativePlatform(): PlatformServices {
     keyValueStorage: AsyncStorage,
     linkOpener: {
       openUrl: url => Linking.openURL(url),
-      openSettings: () => Linking.openSettings(),
+      openSettings: () =>
+        Linking.openSettings().catch(error =>
+          logFailure('openSettings', error),
+        ),
     },
     networkMonitor: createNetInfoNetworkMonitor(appLifecycle),
     notificationPermission: createNotifeePermission(AsyncStorage),
