@@ -1,7 +1,7 @@
 import type { BrowserContext, Page } from '@playwright/test';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { listPushTokens } from '../../functions/src/push/pushTokens';
-import { createTestMessage } from '../support/testMessages';
+import { saveTestMessage } from '../support/testMessages';
 import { createTestOrder } from '../support/testOrders';
 import {
   createTestPatient,
@@ -73,7 +73,7 @@ test('a staff reply appears in the open thread without a refresh', async ({
   context,
 }) => {
   const patient = await createTestPatient();
-  await createTestMessage(patient.uid);
+  await saveTestMessage(patient.uid);
   await openPreview(page, patient);
   await openMessagesTab(page);
   await expect(page.getByText(/· Sent$/)).toBeVisible();

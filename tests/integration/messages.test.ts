@@ -4,14 +4,14 @@ import {
   markThreadReadCallable,
   sendStaffMessageCallable,
 } from '@sorrel/domain';
-import { getAuditEvents } from '../../functions/src/core/auditLog';
 import { getAccounts } from '../../functions/src/core/collections';
 import {
   getMessages,
   getThreads,
 } from '../../functions/src/messages/collections';
 import { refreshThread } from '../../functions/src/messages/refreshThread';
-import { createTestMessage, listServerMessages } from '../support/testMessages';
+import { listServerMessages, saveTestMessage } from '../support/testMessages';
+import { listAuditEvents } from '../support/testOrders';
 import { createTestServer } from '../support/testServer';
 import { createTestPatient, createTestStaff } from '../support/testUsers';
 import type { TestUser } from '../support/testUsers';
@@ -34,13 +34,6 @@ async function getRefreshedThread() {
   return (await getThreads(firestore).doc(userId).get()).data();
 }
 
-async function listAuditEvents() {
-  const snapshot = await getAuditEvents(firestore)
-    .where('userId', '==', userId)
-    .get();
-  return snapshot.docs.map(document => document.data());
-}
-
 function sendReply(
   overrides: { body?: string; messageId?: string; lastMessageId?: string } = {},
 ) {
@@ -59,9 +52,9 @@ function closeThread(lastMessageId: string) {
 
 describe('refreshThread', () => {
   it('counts the wait from the first message after the last reply', async () => {
-    await createTestMessage(userId, { author: 'pharmacist', sentAt: 1000 });
-    await createTestMessage(userId, { sentAt: 2000 });
-    await createTestMessage(userId, { sentAt: 3000, body: 'Any news?' });
+    await saveTestMessage(userId, { author: 'pharmacist', sentAt: 1000 });
+    await saveTestMessage(userId, { sentAt: 2000 });
+    await saveTestMessage(userId, { sentAt: 3000, body: 'Any news?' });
 
     expect(await getRefreshedThread()).toMatchObject({
       patientName: 'Alex Morgan',
@@ -74,7 +67,7 @@ describe('refreshThread', () => {
   });
 
   it("uses the time of arrival, not the phone's sentAt", async () => {
-    const messageId = await createTestMessage(userId, { sentAt: 5000 });
+    const messageId = await saveTestMessage(userId, { sentAt: 5000 });
     await getMessages(firestore, userId).doc(messageId).update({ sentAt: 1 });
 
     expect(await getRefreshedThread()).toMatchObject({
@@ -83,7 +76,7 @@ describe('refreshThread', () => {
   });
 
   it('gives the same thread for a repeated event', async () => {
-    await createTestMessage(userId);
+    await saveTestMessage(userId);
     const firstThread = await getRefreshedThread();
 
     expect(await getRefreshedThread()).toEqual(firstThread);
@@ -91,14 +84,14 @@ describe('refreshThread', () => {
 
   it('creates no thread while the account is being deleted', async () => {
     await getAccounts(firestore).doc(userId).update({ status: 'deleting' });
-    await createTestMessage(userId);
+    await saveTestMessage(userId);
 
     expect(await getRefreshedThread()).toBeUndefined();
   });
 
   it('creates no thread after the account is deleted', async () => {
     await getAccounts(firestore).doc(userId).delete();
-    await createTestMessage(userId);
+    await saveTestMessage(userId);
 
     expect(await getRefreshedThread()).toBeUndefined();
   });
@@ -119,7 +112,7 @@ describe('sendStaffMessage', () => {
   });
 
   it('leaves the thread answered and read', async () => {
-    const lastMessageId = await createTestMessage(userId, { sentAt: 1000 });
+    const lastMessageId = await saveTestMessage(userId, { sentAt: 1000 });
 
     await sendReply({ lastMessageId });
 
@@ -130,8 +123,8 @@ describe('sendStaffMessage', () => {
   });
 
   it('refuses when the patient has written after lastMessageId', async () => {
-    const lastMessageId = await createTestMessage(userId, { sentAt: 1000 });
-    await createTestMessage(userId, { sentAt: 2000 });
+    const lastMessageId = await saveTestMessage(userId, { sentAt: 1000 });
+    await saveTestMessage(userId, { sentAt: 2000 });
 
     await expect(sendReply({ lastMessageId })).rejects.toMatchObject({
       reason: 'thread_changed',
@@ -148,7 +141,7 @@ describe('sendStaffMessage', () => {
   it('records who sent it, without the body', async () => {
     await sendReply();
 
-    expect(await listAuditEvents()).toMatchObject([
+    expect(await listAuditEvents('userId', userId)).toMatchObject([
       {
         action: 'message_sent',
         actorName: 'Sam Carter',
@@ -163,7 +156,7 @@ describe('sendStaffMessage', () => {
     await sendReply({ messageId: 'reply-1' });
 
     expect(await listServerMessages(userId)).toHaveLength(1);
-    expect(await listAuditEvents()).toHaveLength(1);
+    expect(await listAuditEvents('userId', userId)).toHaveLength(1);
   });
 
   it('refuses a used messageId with a different body', async () => {
@@ -209,8 +202,8 @@ describe('sendStaffMessage', () => {
 
 describe('markThreadRead', () => {
   it("sets readAt on the patient's messages only", async () => {
-    await createTestMessage(userId, { author: 'pharmacist', sentAt: 1000 });
-    await createTestMessage(userId, { sentAt: 2000 });
+    await saveTestMessage(userId, { author: 'pharmacist', sentAt: 1000 });
+    await saveTestMessage(userId, { sentAt: 2000 });
 
     await server.call(markThreadReadCallable, assistant, { userId });
 
@@ -221,7 +214,7 @@ describe('markThreadRead', () => {
   });
 
   it('leaves the thread unanswered', async () => {
-    await createTestMessage(userId, { sentAt: 2000 });
+    await saveTestMessage(userId, { sentAt: 2000 });
 
     await server.call(markThreadReadCallable, assistant, { userId });
 
@@ -232,12 +225,14 @@ describe('markThreadRead', () => {
   });
 
   it('records one audit event when repeated', async () => {
-    await createTestMessage(userId);
+    await saveTestMessage(userId);
 
     await server.call(markThreadReadCallable, assistant, { userId });
     await server.call(markThreadReadCallable, assistant, { userId });
 
-    expect(await listAuditEvents()).toMatchObject([{ action: 'thread_read' }]);
+    expect(await listAuditEvents('userId', userId)).toMatchObject([
+      { action: 'thread_read' },
+    ]);
   });
 });
 
@@ -245,7 +240,7 @@ describe('closeThread', () => {
   let messageId: string;
 
   beforeEach(async () => {
-    messageId = await createTestMessage(userId, { sentAt: 1000 });
+    messageId = await saveTestMessage(userId, { sentAt: 1000 });
     await refreshThread(firestore, userId);
   });
 
@@ -258,7 +253,7 @@ describe('closeThread', () => {
   });
 
   it('leaves a message after lastMessageId unanswered', async () => {
-    await createTestMessage(userId, { sentAt: 2000 });
+    await saveTestMessage(userId, { sentAt: 2000 });
 
     await closeThread(messageId);
 
@@ -271,7 +266,7 @@ describe('closeThread', () => {
     await closeThread(messageId);
     await closeThread(messageId);
 
-    expect(await listAuditEvents()).toMatchObject([
+    expect(await listAuditEvents('userId', userId)).toMatchObject([
       { action: 'thread_closed' },
     ]);
   });

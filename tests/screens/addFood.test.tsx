@@ -5,7 +5,7 @@ import {
   pressFirstButton,
   searchFood,
 } from '../support/diaryActions';
-import { fillField, pressButton } from '../support/screenActions';
+import { fillField, pressButton, setOnline } from '../support/screenActions';
 import { createTestFoodEntry } from '../support/testRecords';
 
 it('appends results that only the server has', async () => {
@@ -24,7 +24,7 @@ it('appends results that only the server has', async () => {
 
 it('finds bundled foods while offline', async () => {
   const { platform } = await openDiary();
-  await act(async () => platform.networkMonitor.setOnline(false));
+  await setOnline(platform, false);
 
   await searchFood('banana');
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import {
   openHabits,
@@ -8,7 +8,7 @@ import {
   waitForServerIds,
 } from '../support/habitActions';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/screenActions';
+import { pressButton, setOnline } from '../support/screenActions';
 import { saveServerEntries } from '../support/testDiary';
 import {
   createEarlierBreakfasts,
@@ -38,7 +38,7 @@ async function openHabitsWithSteps(steps: number) {
 it('celebrates a badge earned offline beside the Undo toast', async () => {
   const { platform } = await openHabitsWithNineMeals();
   await screen.findByText('9 of 10');
-  await act(async () => platform.networkMonitor.setOnline(false));
+  await setOnline(platform, false);
 
   await repeatYesterdaysBreakfast();
 

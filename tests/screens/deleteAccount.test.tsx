@@ -12,7 +12,12 @@ import {
   TEST_PHOTO_ID,
 } from '../support/deletionActions';
 import { closeApp, renderApp } from '../support/renderApp';
-import { fillField, pressButton, pressElement } from '../support/screenActions';
+import {
+  fillField,
+  pressButton,
+  pressElement,
+  setOnline,
+} from '../support/screenActions';
 import { findTodayTab, submitCredentials } from '../support/signInActions';
 import { fetchNewestCode } from '../support/signInCodes';
 import { createTestServer } from '../support/testServer';
@@ -63,7 +68,7 @@ describe('the Delete account screen', () => {
     const { platform } = await renderAppWithPhoto();
     await openDeleteAccount();
 
-    await act(async () => platform.networkMonitor.setOnline(false));
+    await setOnline(platform, false);
 
     expect(
       screen.getByText('Connect to delete your account.'),

@@ -15,7 +15,7 @@ import { writeMessages } from '../../dev/seed/messageDocuments';
 import { writeSeedRecords } from '../../dev/seed/writeSeedRecords';
 import { ORDER_PAGE_SIZE } from '../../src/services/order.service';
 import { renderUnlockedApp } from '../support/lockActions';
-import { pressButton } from '../support/screenActions';
+import { pressButton, setOnline } from '../support/screenActions';
 import {
   renderSettings,
   signOutFromSettings,
@@ -114,7 +114,7 @@ it('exports the weigh-ins on this phone while offline', async () => {
   // An online export completes the first pull.
   await exportFile(platform, /Food diary/);
 
-  await act(async () => platform.networkMonitor.setOnline(false));
+  await setOnline(platform, false);
 
   expect(await exportFile(platform, /Weigh-ins/)).toContain('2027-03-15,92.1');
   expect(screen.getAllByText('Needs a connection')).toHaveLength(1);

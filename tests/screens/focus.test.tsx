@@ -1,5 +1,5 @@
 import { createHabitTick, createWeeklyFocus, DAY_MS } from '@sorrel/domain';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { FakePlatform } from '../../dev/fakes/fakePlatform';
 import {
   openHabits,
@@ -9,7 +9,12 @@ import {
   waitForServerIds,
 } from '../support/habitActions';
 import { renderApp } from '../support/renderApp';
-import { fillField, pressButton, pressTab } from '../support/screenActions';
+import {
+  fillField,
+  pressButton,
+  pressTab,
+  setOnline,
+} from '../support/screenActions';
 import {
   createTestFoodEntry,
   TEST_FOOD,
@@ -25,13 +30,13 @@ const LAST_WEEK_WATER_FOCUS = {
 };
 
 async function tickOffline(platform: FakePlatform, weekday: string) {
-  await act(async () => platform.networkMonitor.setOnline(false));
+  await setOnline(platform, false);
   await pressCheckbox(weekday);
   await screen.findByText('1 of 5 days');
 }
 
 async function restartOnline(platform: FakePlatform) {
-  await act(async () => platform.networkMonitor.setOnline(true));
+  await setOnline(platform, true);
   await renderApp({ platform });
   await openHabitsTab();
 }

@@ -12,7 +12,7 @@ import {
 import { renderApp } from '../support/renderApp';
 import { pressButton, pressTab } from '../support/screenActions';
 import { findTodayTab, submitCredentials } from '../support/signInActions';
-import { createTestMessage, listServerMessages } from '../support/testMessages';
+import { listServerMessages, saveTestMessage } from '../support/testMessages';
 import { createPatientWithLock } from '../support/testProfiles';
 
 async function resumeAfter(
@@ -165,7 +165,7 @@ describe('while locked', () => {
     await pressTab('Messages');
     await resumeAfter(platform, 61_000);
 
-    await createTestMessage(patient.uid, { author: 'pharmacist' });
+    await saveTestMessage(patient.uid, { author: 'pharmacist' });
     await screen.findByLabelText('Messages, 1 unread', { hidden: true });
 
     expect(await listServerMessages(patient.uid)).toMatchObject([

@@ -1,11 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createFakePlatform,
   type FakePlatform,
 } from '../../dev/fakes/fakePlatform';
 import { LOCK_TITLE, renderUnlockedApp } from '../support/lockActions';
 import { closeApp, renderApp } from '../support/renderApp';
-import { pressButton } from '../support/screenActions';
+import { pressButton, setOnline } from '../support/screenActions';
 import {
   findSwitch,
   pressSwitch,
@@ -17,7 +17,7 @@ const LOCK_SWITCH = /^Lock with/;
 
 async function enableLockOffline() {
   const { platform } = await renderSettings();
-  await act(async () => platform.networkMonitor.setOnline(false));
+  await setOnline(platform, false);
   await pressSwitch(LOCK_SWITCH);
   await findSwitch(LOCK_SWITCH, true);
   return platform;

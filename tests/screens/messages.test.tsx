@@ -1,8 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { closeApp, renderApp } from '../support/renderApp';
-import { fillField, pressButton } from '../support/screenActions';
-import { createTestMessage, listServerMessages } from '../support/testMessages';
+import { fillField, pressButton, setOnline } from '../support/screenActions';
+import { listServerMessages, saveTestMessage } from '../support/testMessages';
 import { createTestPatient, type TestUser } from '../support/testUsers';
 
 const QUEUED_TEXT = "Will send when you're online";
@@ -30,10 +30,6 @@ async function sendMessage(body: string) {
   await pressButton('Send');
 }
 
-function setOnline(isOnline: boolean) {
-  return act(async () => platform.networkMonitor.setOnline(isOnline));
-}
-
 async function listServerBodies() {
   return (await listServerMessages(patient.uid)).map(({ body }) => body);
 }
@@ -41,11 +37,11 @@ async function listServerBodies() {
 describe('the thread', () => {
   it('shows day separators, senders, times and read state', async () => {
     platform.clock.setNowMs(Date.parse('2026-01-08T12:00Z'));
-    await createTestMessage(patient.uid, {
+    await saveTestMessage(patient.uid, {
       sentAt: Date.parse('2026-01-06T09:14Z'),
       isUnread: false,
     });
-    await createTestMessage(patient.uid, {
+    await saveTestMessage(patient.uid, {
       author: 'pharmacist',
       sentAt: Date.parse('2026-01-07T09:32Z'),
       isUnread: false,
@@ -61,7 +57,7 @@ describe('the thread', () => {
 
   it('counts an unread reply on the tab until the thread is opened', async () => {
     await renderApp({ patient, platform });
-    await createTestMessage(patient.uid, { author: 'assistant' });
+    await saveTestMessage(patient.uid, { author: 'assistant' });
 
     await pressButton('Messages, 1 unread');
 
@@ -135,10 +131,10 @@ describe('the composer', () => {
 
 describe('offline', () => {
   it('shows recent history after a restart', async () => {
-    await createTestMessage(patient.uid, { body: 'An earlier question' });
+    await saveTestMessage(patient.uid, { body: 'An earlier question' });
     await openMessages();
     await screen.findByText('An earlier question');
-    await setOnline(false);
+    await setOnline(platform, false);
 
     await restartOnMessages();
 
@@ -148,13 +144,13 @@ describe('offline', () => {
 
   it('delivers queued messages once and in order after a restart', async () => {
     await openMessages();
-    await setOnline(false);
+    await setOnline(platform, false);
     await sendMessage('First');
     await sendMessage('Second');
     await restartOnMessages();
     expect(await screen.findAllByText(QUEUED_TEXT)).toHaveLength(2);
 
-    await setOnline(true);
+    await setOnline(platform, true);
 
     await waitFor(() => expect(screen.getAllByText(/· Sent$/)).toHaveLength(2));
     expect(await listServerBodies()).toEqual(['First', 'Second']);
@@ -163,11 +159,11 @@ describe('offline', () => {
   it('shows one message and no error when its acknowledgement is lost', async () => {
     const storage = platform.keyValueStorage;
     await openMessages();
-    await setOnline(false);
+    await setOnline(platform, false);
     await sendMessage('Hello');
     await screen.findByText(QUEUED_TEXT);
     const queuedValues = await storage.getMany(await storage.getAllKeys());
-    await setOnline(true);
+    await setOnline(platform, true);
     await screen.findByText(/· Sent$/);
     await closeApp();
     // The server has the message, and the phone has no record of sending it.
@@ -187,7 +183,7 @@ describe('offline', () => {
 describe('Get medical help', () => {
   it('calls 111 from Messages while offline', async () => {
     await openMessages();
-    await setOnline(false);
+    await setOnline(platform, false);
 
     await pressButton('Get medical help');
     await pressButton('Call 111');

@@ -15,7 +15,7 @@ import {
   createReorderPatient,
   listChargedAmounts,
 } from '../support/orderPatients';
-import { fillField, pressButton } from '../support/screenActions';
+import { fillField, pressButton, setOnline } from '../support/screenActions';
 import { listServerOrders } from '../support/testOrders';
 import type { TestUser } from '../support/testUsers';
 
@@ -162,10 +162,10 @@ it('blocks payment when the server has no gateway', async () => {
 it('blocks payment only while offline', async () => {
   await openReorderPayment();
 
-  await act(async () => platform.networkMonitor.setOnline(false));
+  await setOnline(platform, false);
   expect(screen.getByText("You're offline")).toBeVisible();
   expect(screen.getByRole('button', { name: 'Pay £149.00' })).toBeDisabled();
 
-  await act(async () => platform.networkMonitor.setOnline(true));
+  await setOnline(platform, true);
   expect(screen.getByRole('button', { name: 'Pay £149.00' })).toBeEnabled();
 });

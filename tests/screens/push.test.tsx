@@ -1,11 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { listPushTokens } from '../../functions/src/push/pushTokens';
 import { removeSession } from '../../src/storage/sessionStorage';
 import { closeApp, renderApp } from '../support/renderApp';
-import { pressButton } from '../support/screenActions';
-import { createTestMessage } from '../support/testMessages';
+import { pressButton, setOnline } from '../support/screenActions';
+import { saveTestMessage } from '../support/testMessages';
 import { createTestPatient } from '../support/testUsers';
 
 function waitForTokens(userId: string, expected: string[]) {
@@ -30,7 +30,7 @@ it('unregisters the token on reconnecting after an offline sign-out', async () =
   await removeSession(platform);
   await renderApp({ platform, hasPushService: true });
 
-  await act(async () => platform.networkMonitor.setOnline(true));
+  await setOnline(platform, true);
 
   await waitForTokens(patient.uid, []);
 });
@@ -51,7 +51,7 @@ it('opens Messages when a tap on a push launches the app', async () => {
 
 it('offers the notification permission while a reply is awaited', async () => {
   const { patient, platform } = await renderWithPush();
-  await createTestMessage(patient.uid);
+  await saveTestMessage(patient.uid);
   await pressButton(/^Messages/);
 
   await pressButton('Turn on');

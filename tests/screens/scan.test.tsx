@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openDiary, scanBarcode, searchFood } from '../support/diaryActions';
-import { fillField, pressButton } from '../support/screenActions';
+import { fillField, pressButton, setOnline } from '../support/screenActions';
 import { SERVER_ONLY_BARCODE, UNKNOWN_BARCODE } from '../support/testDiary';
 
 afterEach(() => jest.restoreAllMocks());
@@ -25,7 +25,7 @@ it('makes one server lookup for a code reported in 30 frames', async () => {
 
 it('shows the offline state for a product that is not on the phone', async () => {
   const { platform } = await openDiary();
-  await act(async () => platform.networkMonitor.setOnline(false));
+  await setOnline(platform, false);
 
   await scanBarcode(platform, SERVER_ONLY_BARCODE);
 

@@ -1,25 +1,25 @@
 import { getLocalDate } from '@sorrel/domain';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import type { FakePlatform } from '../../dev/fakes/fakePlatform';
+import { screen, waitFor } from '@testing-library/react-native';
 import { findEntry } from '../support/diaryActions';
 import { renderApp } from '../support/renderApp';
-import { pressButton, pressTab, selectRadio } from '../support/screenActions';
+import {
+  pressButton,
+  pressTab,
+  selectRadio,
+  setOnline,
+} from '../support/screenActions';
 import {
   renderSettings,
   signOutFromSettings,
 } from '../support/settingsActions';
 import { submitCredentials } from '../support/signInActions';
 import { saveServerEntries } from '../support/testDiary';
-import { createTestMessage } from '../support/testMessages';
+import { saveTestMessage } from '../support/testMessages';
 import { readServerProfile } from '../support/testProfiles';
 import { createTestFoodEntry } from '../support/testRecords';
 import { createTestPatient } from '../support/testUsers';
 
 const PHOTO_LABEL = /^Photo from/;
-
-function setOnline({ networkMonitor }: FakePlatform, isOnline: boolean) {
-  return act(async () => networkMonitor.setOnline(isOnline));
-}
 
 /** Leaves an entry, a reply, a photo and an unsynced setting, then signs another patient in. */
 async function switchAccounts() {
@@ -27,7 +27,7 @@ async function switchAccounts() {
   await saveServerEntries(firstPatient, [
     createTestFoodEntry({ date: getLocalDate(Date.now()) }),
   ]);
-  await createTestMessage(firstPatient.uid, { author: 'pharmacist' });
+  await saveTestMessage(firstPatient.uid, { author: 'pharmacist' });
   const { platform } = await renderApp({ patient: firstPatient });
   await findEntry('Porridge oats');
   await screen.findByLabelText('Messages, 1 unread');

@@ -4,7 +4,12 @@ import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { findEntry, openDiary } from '../support/diaryActions';
 import { renderApp } from '../support/renderApp';
-import { fillField, pressButton, selectRadio } from '../support/screenActions';
+import {
+  fillField,
+  pressButton,
+  selectRadio,
+  setOnline,
+} from '../support/screenActions';
 import { createTestFoodEntry, TEST_FOOD } from '../support/testRecords';
 import { createTestPatient } from '../support/testUsers';
 
@@ -195,7 +200,7 @@ it('copies a meal to another meal on another day', async () => {
 
 it('keeps an offline entry across a restart', async () => {
   const { platform } = await openDiaryWithYesterdayEntry();
-  await act(async () => platform.networkMonitor.setOnline(false));
+  await setOnline(platform, false);
   await pressButton(REPEAT_BREAKFAST);
   await findEntry('Porridge oats');
 
@@ -233,7 +238,7 @@ it('shows a banner and the diary when the first pull fails while online', async 
   await renderApp({ patient, platform });
   await getEmulatorAdmin().firestore.doc(`accounts/${patient.uid}`).delete();
 
-  await act(async () => platform.networkMonitor.setOnline(true));
+  await setOnline(platform, true);
 
   expect(await screen.findByText("Your history didn't load")).toBeVisible();
   expect(screen.getByLabelText('Add food to breakfast')).toBeVisible();

@@ -1,8 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { renderApp } from '../support/renderApp';
 import { renderProgress } from '../support/renderProgress';
-import { fillField, pressButton, pressTab } from '../support/screenActions';
+import {
+  fillField,
+  pressButton,
+  pressTab,
+  setOnline,
+} from '../support/screenActions';
 import { createTestWeighIn } from '../support/testRecords';
 
 const TWO_WEIGH_INS = [
@@ -18,7 +23,7 @@ async function submitWeight(kgText: string) {
 
 it('shows a weigh-in saved offline after a restart', async () => {
   const { platform } = await renderProgress();
-  await act(async () => platform.networkMonitor.setOnline(false));
+  await setOnline(platform, false);
   await submitWeight('92,1');
   await screen.findByText('Weigh-in saved');
 
@@ -44,7 +49,7 @@ it('refuses an implausible weight and keeps the input', async () => {
 it('keeps the form when storage rejects the write', async () => {
   const { platform } = await renderProgress();
   await screen.findByText('Your chart starts here');
-  await act(async () => platform.networkMonitor.setOnline(false));
+  await setOnline(platform, false);
   platform.keyValueStorage.setRejectWrites(true);
 
   await submitWeight('92.1');

@@ -10,7 +10,7 @@ import {
 } from '@sorrel/domain';
 import { hashText } from '../../functions/src/core/hashText';
 import { refreshThread } from '../../functions/src/messages/refreshThread';
-import { createTestMessage } from './testMessages';
+import { saveTestMessage } from './testMessages';
 import { createTestOrder } from './testOrders';
 import { createTestRecords } from './testRecords';
 import { createTestServer } from './testServer';
@@ -116,7 +116,7 @@ async function createPersonalOrder(
 
 async function addPharmacyContact({ uid: userId }: TestUser, marker: string) {
   const pharmacist = await createTestStaff('pharmacist');
-  const lastMessageId = await createTestMessage(userId, {
+  const lastMessageId = await saveTestMessage(userId, {
     body: `Question ${marker}`,
   });
   await server.call(sendStaffMessageCallable, pharmacist, {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
+import type { FakePlatform } from '../../dev/fakes/fakePlatform';
 
 /**
  * Presses `element` and flushes the microtasks that follow. userEvent.press
@@ -29,4 +30,11 @@ export async function selectRadio(name: string | RegExp): Promise<void> {
 
 export function fillField(label: string, text: string): void {
   fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export async function setOnline(
+  { networkMonitor }: FakePlatform,
+  isOnline: boolean,
+): Promise<void> {
+  await act(async () => networkMonitor.setOnline(isOnline));
 }

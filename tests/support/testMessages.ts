@@ -4,7 +4,7 @@ import type { SeedMessage } from '../../dev/seed/messageDocuments';
 import { getMessages } from '../../functions/src/messages/collections';
 
 /** By default, an unread message from the patient that arrives now. */
-export async function createTestMessage(
+export async function saveTestMessage(
   userId: string,
   overrides: Partial<SeedMessage> = {},
 ) {

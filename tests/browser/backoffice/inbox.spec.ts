@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { MINUTE_MS } from '@sorrel/domain';
 import {
-  createTestMessage,
+  saveTestMessage,
   listServerMessages,
 } from '../../support/testMessages';
 import { createTestPatient } from '../../support/testUsers';
@@ -20,7 +20,7 @@ async function openUnansweredThread(
   body = 'Hello',
 ): Promise<string> {
   const { uid } = await createTestPatient();
-  await createTestMessage(uid, { body, sentAt: Date.now() - MINUTE_MS });
+  await saveTestMessage(uid, { body, sentAt: Date.now() - MINUTE_MS });
   await openPath(page, `/messages/${uid}`);
   await expect(getButton(page, 'No reply needed')).toBeVisible();
   return uid;

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { DAY_MS, HOUR_MS } from '@sorrel/domain';
 import { SAMPLE_CHECK_IN } from '../../../../dev/seed/pharmacy/patients';
 import { SUPPLEMENTS } from '../../../../dev/seed/pharmacy/products';
-import { createTestMessage } from '../../../support/testMessages';
+import { saveTestMessage } from '../../../support/testMessages';
 import { createTestOrder } from '../../../support/testOrders';
 import { createTestPatient } from '../../../support/testUsers';
 import { openBackoffice } from '../../support/backoffice';
@@ -141,17 +141,17 @@ const visitOrderStates: Scenario = async (page, inspectState) => {
 const visitPatientStates: Scenario = async (page, inspectState) => {
   const patient = await createTestPatient({ name: 'Bethan Lloyd' });
   await createTestOrder(patient, 'dispatched');
-  await createTestMessage(patient.uid, {
+  await saveTestMessage(patient.uid, {
     body: 'Can my parcel go to a neighbour if I’m out?',
     sentAt: Date.now() - DAY_MS,
   });
-  await createTestMessage(patient.uid, {
+  await saveTestMessage(patient.uid, {
     author: 'assistant',
     body: 'It has to be signed for at your address, but you can rebook it from the tracking link.',
     sentAt: Date.now() - 23 * HOUR_MS,
     isUnread: false,
   });
-  await createTestMessage(patient.uid, {
+  await saveTestMessage(patient.uid, {
     body: 'Thanks. Will it stay cold until Saturday?',
     sentAt: Date.now() - 2 * HOUR_MS,
   });
