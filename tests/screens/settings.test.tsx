@@ -127,7 +127,17 @@ describe('notifications', () => {
   });
 });
 
-it('connects and disconnects the health store', async () => {
+it('connects the health store', async () => {
+  const { platform } = await renderSettings();
+  platform.healthStore.generateSteps(3);
+
+  await pressSwitch(/^Apple Health/);
+  await pressButton('Continue');
+
+  expect(await findSwitch(/^Apple Health/, true)).toBeOnTheScreen();
+});
+
+it('disconnects the health store', async () => {
   const { platform } = await renderSettings();
   platform.healthStore.generateSteps(3);
   await pressSwitch(/^Apple Health/);

@@ -74,11 +74,12 @@ describe('readProducts', () => {
     expect(readRow({}, [VALID_ROW.code]).food?.per100g.fibreG).toBeNull();
   });
 
-  it('keeps the source code in the id and normalizes the barcode', () => {
-    expect(readRow({ code: '01318180' }).food).toMatchObject({
-      id: 'off-01318180',
-      barcode: '0000001318180',
-    });
+  it('keeps the source code in the id', () => {
+    expect(readRow({ code: '01318180' }).food?.id).toBe('off-01318180');
+  });
+
+  it('normalizes the barcode', () => {
+    expect(readRow({ code: '01318180' }).food?.barcode).toBe('0000001318180');
   });
 
   it('removes an in-store barcode', () => {

@@ -48,15 +48,21 @@ test('signs out as soon as the role is revoked', async ({
 });
 
 test.describe('idle timeout', () => {
-  test('warns after 14 minutes and signs out after 15', async ({
-    signedOutPage: page,
-  }) => {
+  test('warns after 14 minutes', async ({ signedOutPage: page }) => {
     await signInAsAssistant(page);
 
     await page.clock.fastForward('14:00');
+
     await expect(page.getByRole('dialog')).toContainText(
       'Are you still there?',
     );
+  });
+
+  test('signs out after 15 minutes', async ({ signedOutPage: page }) => {
+    await signInAsAssistant(page);
+    await page.clock.fastForward('14:00');
+    await page.getByRole('dialog').waitFor();
+
     await page.clock.fastForward('01:00');
 
     await expect(page.getByRole('alert')).toContainText(
