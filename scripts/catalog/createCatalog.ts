@@ -1,8 +1,8 @@
 import type { CatalogEntry, CatalogRecord } from '@sorrel/domain';
 import path from 'node:path';
 
-import { addBorrowedServings } from './branded/borrowedServings';
 import { addHouseholdPortions } from './branded/householdPortions';
+import { addImputedServings } from './branded/imputedServings';
 import { createProductEntries } from './branded/productEntries';
 import type { BuildReport } from './BuildReport';
 import { collapseDuplicates } from './collapseDuplicates';
@@ -56,7 +56,7 @@ export function createCatalog(
     resolvePath('generic_foods.csv'),
     portionSets,
   );
-  const productEntries = addBorrowedServings(
+  const productEntries = addImputedServings(
     addHouseholdPortions(labelledProducts, genericEntries),
   );
 

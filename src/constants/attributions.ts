@@ -9,7 +9,7 @@ const OPEN_GOVERNMENT_LICENSE = {
   url: 'https://www.nationalarchives.gov.uk/doc/open-government-licence/version/3/',
 };
 
-/** Keep in step with data/README.md and assets/fonts/OFL.txt. */
+/** Must be consistent with data/README.md and assets/fonts/OFL.txt. */
 export const ATTRIBUTIONS: Attribution[] = [
   {
     title: 'UK foods',

@@ -1,9 +1,9 @@
 import { useCallback, useRef } from 'react';
 
-type RunTask = (task: () => Promise<unknown>) => Promise<void>;
+type RunSingleFlight = (task: () => Promise<unknown>) => Promise<void>;
 
 /** Returns a function that ignores a task while an earlier one is running, as after a double tap. */
-export function useSingleFlight(): RunTask {
+export function useSingleFlight(): RunSingleFlight {
   const isRunningRef = useRef(false);
   return useCallback(async task => {
     if (isRunningRef.current) {

@@ -1,7 +1,7 @@
-import { mergeLatestMessages } from './mergeMessages';
+import { mergeMessageWindow } from './mergeMessages';
 
 it('keeps a message that has left the window', () => {
-  const merged = mergeLatestMessages(
+  const merged = mergeMessageWindow(
     [{ id: 'a' }, { id: 'b' }],
     [{ id: 'b' }, { id: 'c' }],
   );
@@ -10,7 +10,7 @@ it('keeps a message that has left the window', () => {
 });
 
 it('takes the latest version of a message', () => {
-  const merged = mergeLatestMessages(
+  const merged = mergeMessageWindow(
     [{ id: 'a', isRead: false }],
     [{ id: 'a', isRead: true }],
   );
@@ -19,7 +19,7 @@ it('takes the latest version of a message', () => {
 });
 
 it('drops loaded messages that do not overlap the window', () => {
-  expect(mergeLatestMessages([{ id: 'a' }], [{ id: 'z' }])).toEqual([
+  expect(mergeMessageWindow([{ id: 'a' }], [{ id: 'z' }])).toEqual([
     { id: 'z' },
   ]);
 });

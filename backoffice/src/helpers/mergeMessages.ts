@@ -2,7 +2,7 @@
  * Extends latest, the listener's window, with the loaded messages that precede it.
  * Without an overlap the loaded messages are dropped, because a gap may follow them.
  */
-export function mergeLatestMessages<T extends { id: string }>(
+export function mergeMessageWindow<T extends { id: string }>(
   loaded: T[],
   latest: T[],
 ): T[] {

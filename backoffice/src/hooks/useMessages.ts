@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { mergeLatestMessages } from '../helpers/mergeMessages';
+import { mergeMessageWindow } from '../helpers/mergeMessages';
 import { showErrorNotification } from '../helpers/notifications';
 import {
   fetchEarlierMessages,
@@ -32,7 +32,7 @@ export function useMessages(userId: string): Messages {
     useMemo(
       () =>
         mapSubscription(observeLatestMessages(firestore, userId), latest =>
-          setMessages(loaded => mergeLatestMessages(loaded, latest)),
+          setMessages(loaded => mergeMessageWindow(loaded, latest)),
         ),
       [firestore, userId],
     ),

@@ -16,7 +16,7 @@ export type Subscribe<T> = (observer: Observer<T>) => Unsubscribe;
 
 // Cached snapshots are skipped: offline, the cache reports every query as empty.
 // Metadata changes deliver the server's confirmation of unchanged cached data.
-const LISTEN_OPTIONS = { includeMetadataChanges: true };
+const LISTENER_OPTIONS = { includeMetadataChanges: true };
 
 function emitParsedData<T>(observer: Observer<T>, parseData: () => T): void {
   try {
@@ -32,7 +32,7 @@ export function observeDocument<T>(
   schema: v.GenericSchema<unknown, T>,
 ): Subscribe<T | null> {
   return observer =>
-    onSnapshot(reference, LISTEN_OPTIONS, {
+    onSnapshot(reference, LISTENER_OPTIONS, {
       next: snapshot => {
         if (!snapshot.metadata.fromCache) {
           emitParsedData(observer, () =>
@@ -49,7 +49,7 @@ export function observeQuery<T>(
   parseDocuments: (snapshots: QueryDocumentSnapshot[]) => T,
 ): Subscribe<T> {
   return observer =>
-    onSnapshot(boundedQuery, LISTEN_OPTIONS, {
+    onSnapshot(boundedQuery, LISTENER_OPTIONS, {
       next: snapshot => {
         if (!snapshot.metadata.fromCache) {
           emitParsedData(observer, () => parseDocuments(snapshot.docs));

@@ -61,7 +61,7 @@ function convertPortions(genericFood: Food, unit: Food['unit']): Portion[] {
 }
 
 /** Whether the label gives nothing better than a pack of several servings. */
-function lacksServing(product: Food, genericFood: Food): boolean {
+function isServingMissing(product: Food, genericFood: Food): boolean {
   const maxServingGrams =
     (genericFood.portions[0]?.grams ?? 0) * MAX_SINGLE_PACK_RATIO;
   return product.portions.every(
@@ -73,7 +73,7 @@ function mergePortions(product: Food, genericFood: Food): Portion[] {
   const genericPortions = convertPortions(genericFood, product.unit).filter(
     ({ label }) => !product.portions.some(portion => portion.label === label),
   );
-  if (lacksServing(product, genericFood)) {
+  if (isServingMissing(product, genericFood)) {
     return [
       ...genericPortions.filter(({ label }) =>
         MEASURE_LABEL_PATTERN.test(label),

@@ -22,7 +22,7 @@ export function useLockSetting(): LockSetting {
   const isEnabled = useProfile().profile.faceLockEnabled;
   const saveSettings = useSaveSettings();
   const showToast = useShowToast();
-  const runTask = useSingleFlight();
+  const runSingleFlight = useSingleFlight();
 
   async function confirmIdentity(): Promise<boolean> {
     // This phone cannot show a prompt, so a sign-in has unlocked it.
@@ -51,6 +51,6 @@ export function useLockSetting(): LockSetting {
     isEnabled,
     canToggle: isEnabled || biometryType !== null,
     biometryType,
-    toggleLock: () => runTask(confirmAndToggle),
+    toggleLock: () => runSingleFlight(confirmAndToggle),
   };
 }

@@ -19,7 +19,7 @@ export function useUnlock(): UnlockControls {
   const appLock = useAppLock();
   const state = useStore(appLock.store);
   const signOut = useSignOut();
-  const runTask = useSingleFlight();
+  const runSingleFlight = useSingleFlight();
 
   async function signOutForUnlock(): Promise<void> {
     await appLock
@@ -33,7 +33,7 @@ export function useUnlock(): UnlockControls {
     biometryType: state.capabilities.biometryType,
     hasFailed: state.failedPromptCount > 0,
     unlockApp: () =>
-      runTask(() => appLock.authenticatePatient('Unlock Sorrel')),
-    signInAgain: () => runTask(signOutForUnlock),
+      runSingleFlight(() => appLock.authenticatePatient('Unlock Sorrel')),
+    signInAgain: () => runSingleFlight(signOutForUnlock),
   };
 }

@@ -5,7 +5,7 @@ import { useMessageFeed } from '../../context/MessageFeedContext';
 import { useIsAppActive } from '../useIsAppActive';
 import { useUnreadReplyCount } from './useUnreadReplyCount';
 
-/** Marks replies as read while the calling screen is in front of the patient. */
+/** Marks replies as read while the calling screen is focused and visible. */
 export function useMarkRepliesRead(): void {
   const feed = useMessageFeed();
   const unreadCount = useUnreadReplyCount();

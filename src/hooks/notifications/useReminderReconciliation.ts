@@ -12,7 +12,7 @@ interface ReminderReconciliationOptions extends ReminderInputs {
 }
 
 /**
- * Keeps the phone's reminders in step with its inputs and the profile. It also
+ * Reconciles the phone's reminders with its inputs and the profile. It also
  * runs when the app becomes active, which follows any change of permission.
  */
 export function useReminderReconciliation({

@@ -19,7 +19,7 @@ interface TargetsForm {
 export function useTargetsForm(onSaved: () => void): TargetsForm {
   const { profile } = useProfile();
   const saveSettings = useSaveSettings();
-  const runTask = useSingleFlight();
+  const runSingleFlight = useSingleFlight();
   const form = useForm<TargetsInput>({
     resolver: yupResolver(targetsInputSchema),
     // On a new phone, the profile can arrive while the form is open.
@@ -42,6 +42,6 @@ export function useTargetsForm(onSaved: () => void): TargetsForm {
   return {
     form,
     isDirty,
-    saveTargets: () => runTask(form.handleSubmit(saveInput)),
+    saveTargets: () => runSingleFlight(form.handleSubmit(saveInput)),
   };
 }

@@ -32,7 +32,7 @@ function parseLabelNumber(text: string): number | null {
   return parseDecimal(text.replace(/(kcal|g|ml)\s*$/i, ''));
 }
 
-function isInRange(text: string, min: number, max: number): boolean {
+function isLabelNumberInRange(text: string, min: number, max: number): boolean {
   const value = parseLabelNumber(text);
   return value !== null && value >= min && value <= max;
 }
@@ -45,7 +45,7 @@ function createRequiredNumberSchema(
     .string()
     .defined()
     .test('range', `Enter a number from ${min} to ${formatNumber(max)}`, text =>
-      isInRange(text, min, max),
+      isLabelNumberInRange(text, min, max),
     );
 }
 
@@ -59,7 +59,7 @@ function createOptionalNumberSchema(
     .test(
       'range',
       `Enter a number from ${min} to ${formatNumber(max)}, or leave it empty`,
-      text => text.trim() === '' || isInRange(text, min, max),
+      text => text.trim() === '' || isLabelNumberInRange(text, min, max),
     );
 }
 

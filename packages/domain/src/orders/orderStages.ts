@@ -39,7 +39,7 @@ export function listOrderStages(order: Order): OrderStage[] {
   return statuses.map((status, index) => ({
     status,
     label: labels[status],
-    progress: getProgress(index, currentIndex),
+    progress: getStageProgress(index, currentIndex),
     timestampMs: timestamps[status],
   }));
 }
@@ -54,7 +54,7 @@ function listStageStatuses(status: OrderStatus): OrderStatus[] {
   return DELIVERY_SEQUENCE;
 }
 
-function getProgress(
+function getStageProgress(
   index: number,
   currentIndex: number,
 ): OrderStage['progress'] {

@@ -7,7 +7,7 @@ export const MAX_UNKNOWN_TERM_FREQUENCY = 3;
 /** A term with more occurrences is taken as correctly spelled. */
 const MAX_MISSPELLING_FREQUENCY = 80;
 const MIN_FREQUENCY_RATIO = { longTerm: 12, shortTerm: 150 };
-const SAME_SOUND_QUALITY = 0.85;
+const PHONETIC_MATCH_QUALITY = 0.85;
 const TYPO_QUALITY = 0.7;
 
 /** Levenshtein distance counts a swap of adjacent letters as two edits. */
@@ -23,12 +23,12 @@ function listTranspositions(term: string): string[] {
 }
 
 /** Equal for spellings that differ only in vowels or doubled letters. */
-function getSoundKey(term: string): string {
+function getPhoneticKey(term: string): string {
   return term.replace(/[aeiouy]+/g, 'a').replace(/(.)\1/g, '$1');
 }
 
-function haveSameSound(first: string, second: string): boolean {
-  return getSoundKey(first) === getSoundKey(second);
+function isPhoneticMatch(first: string, second: string): boolean {
+  return getPhoneticKey(first) === getPhoneticKey(second);
 }
 
 function findOneEditTerms(index: FoodIndex, term: string): string[] {
@@ -56,13 +56,13 @@ function correctUnknownTerm(index: FoodIndex, term: string): string[] {
   return [...corrections, ...twoEditTerms];
 }
 
-/** Whether `term` is `candidate` with a letter omitted, two swapped, or the same sound. */
+/** Whether `term` is `candidate` with a letter omitted, two swapped, or the same phonetic key. */
 function isTypicalMisspelling(term: string, candidate: string): boolean {
   return (
     term[0] === candidate[0] &&
     (candidate.length === term.length + 1 ||
       listTranspositions(term).includes(candidate) ||
-      haveSameSound(term, candidate))
+      isPhoneticMatch(term, candidate))
   );
 }
 
@@ -82,7 +82,7 @@ function correctKnownTerm(index: FoodIndex, term: string): string[] {
     ...findOneEditTerms(index, term).filter(candidate =>
       isTypicalMisspelling(term, candidate),
     ),
-    ...twoEditTerms.filter(candidate => haveSameSound(term, candidate)),
+    ...twoEditTerms.filter(candidate => isPhoneticMatch(term, candidate)),
   ].filter(candidate => index.getFrequency(candidate) >= minFrequency);
 }
 
@@ -112,6 +112,6 @@ export function findCorrections(
       : correctUnknownTerm(index, term);
   return corrections.map(correction => [
     correction,
-    haveSameSound(term, correction) ? SAME_SOUND_QUALITY : TYPO_QUALITY,
+    isPhoneticMatch(term, correction) ? PHONETIC_MATCH_QUALITY : TYPO_QUALITY,
   ]);
 }

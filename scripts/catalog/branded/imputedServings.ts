@@ -52,7 +52,7 @@ function findMedianServingGrams(
   return weights[Math.floor((weights.length - 1) / 2)] ?? null;
 }
 
-function borrowServing(food: Food, brandServings: LabelledServing[]): Food {
+function imputeServing(food: Food, brandServings: LabelledServing[]): Food {
   if (!food.portions.every(({ label }) => PACK_LABEL_PATTERN.test(label))) {
     return food;
   }
@@ -72,11 +72,11 @@ function borrowServing(food: Food, brandServings: LabelledServing[]): Food {
  * Gives a product without a serving the one printed on its other packs, so that
  * one tap does not log a whole tub.
  */
-export function addBorrowedServings(entries: CatalogEntry[]): CatalogEntry[] {
+export function addImputedServings(entries: CatalogEntry[]): CatalogEntry[] {
   const servingsByBrand = groupServingsByBrand(entries.map(({ food }) => food));
   return entries.map(entry => ({
     ...entry,
-    food: borrowServing(
+    food: imputeServing(
       entry.food,
       servingsByBrand.get(entry.food.brand ?? '') ?? [],
     ),

@@ -1,7 +1,7 @@
 import type { Food } from '@sorrel/domain';
 
 import { createTestFood } from '../../../tests/support/testFoods';
-import { addBorrowedServings } from './borrowedServings';
+import { addImputedServings } from './imputedServings';
 
 const SERVING = { label: 'serving', grams: 75 };
 const FROZEN_MINCE = createTestFood({
@@ -21,10 +21,10 @@ function listPortions(overrides: Partial<Food>) {
     aliases: [],
     keywords: '',
   }));
-  return addBorrowedServings(entries)[0]?.food.portions;
+  return addImputedServings(entries)[0]?.food.portions;
 }
 
-describe('addBorrowedServings', () => {
+describe('addImputedServings', () => {
   it('lists the serving before a pack of several servings', () => {
     const pack = { label: 'pack', grams: 500 };
 
