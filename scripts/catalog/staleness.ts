@@ -15,6 +15,7 @@ const INPUT_DIRECTORIES = [
   'packages/domain/src/barcodes',
   'packages/domain/src/catalog',
   'packages/domain/src/search',
+  'packages/domain/src/text',
   'scripts/catalog',
 ];
 const INPUT_FILE_PATTERN = /(\.csv|\.gz|(?<!\.test)\.ts)$/;

@@ -1,4 +1,4 @@
-import { formatLocalDateTime } from '@sorrel/domain';
+import { formatLocalDateTime, HOUR_MS } from '@sorrel/domain';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useClockValue } from '../../../src/hooks/useClockValue';
@@ -7,7 +7,6 @@ import { ControlCard } from '../components/ControlCard';
 import { fetchFromHost } from '../networkSimulation';
 import type { Preview } from '../preview';
 
-const HOUR_MS = 3_600_000;
 const CLOCK_STEPS = [
   { label: '+1 hour', durationMs: HOUR_MS },
   { label: '+1 day', durationMs: 24 * HOUR_MS },

@@ -1,6 +1,7 @@
+import { capitalizeFirstLetter } from '@sorrel/domain';
 import { decodeHTMLStrict } from 'entities';
 
-import { capitalizeFirstLetter, collapseWhitespace } from '../text';
+import { collapseWhitespace } from '../text';
 
 const ACRONYMS = new Set([
   'ABV',

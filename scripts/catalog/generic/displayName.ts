@@ -1,4 +1,5 @@
-import { capitalizeFirstLetter, collapseWhitespace } from '../text';
+import { capitalizeFirstLetter } from '@sorrel/domain';
+import { collapseWhitespace } from '../text';
 
 export interface DisplayName {
   name: string;
