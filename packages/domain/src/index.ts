@@ -20,4 +20,5 @@ export * from './serviceHours';
 export * from './signIn';
 export * from './steps';
 export * from './text';
+export * from './validation';
 export * from './weight';

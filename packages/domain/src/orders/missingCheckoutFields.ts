@@ -1,5 +1,5 @@
-import { ValidationError } from 'yup';
 import type { Schema } from 'yup';
+import { listFieldErrors } from '../validation';
 import { checkInInputSchema } from './checkIn';
 import type { CheckInDraft } from './checkIn';
 import { addressInputSchema } from './deliveryAddress';
@@ -51,17 +51,5 @@ function listInvalidFields(
   schema: Schema,
   values: unknown,
 ): MissingCheckoutField[] {
-  try {
-    schema.validateSync(values, { abortEarly: false });
-    return [];
-  } catch (error) {
-    if (!ValidationError.isError(error)) {
-      throw error;
-    }
-    return error.inner.map(({ path = '', message }) => ({
-      step,
-      field: path,
-      message,
-    }));
-  }
+  return listFieldErrors(schema, values).map(error => ({ step, ...error }));
 }
