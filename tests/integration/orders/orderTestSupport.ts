@@ -121,3 +121,9 @@ export async function listCharges(patient: TestUser) {
 export async function listAuditActions(orderId: string): Promise<string[]> {
   return (await listAuditEvents('orderId', orderId)).map(event => event.action);
 }
+
+export function createServerWithFailingCardList() {
+  const paymentGateway = new FakePaymentGateway(server.dependencies.firestore);
+  paymentGateway.listCards = () => Promise.reject(new Error('timeout'));
+  return createTestServer({ paymentGateway });
+}

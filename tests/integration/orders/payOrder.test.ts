@@ -2,16 +2,12 @@ import {
   cancelOrderCallable,
   checkPaymentCallable,
   createOrderCallable,
-  getCheckoutOptionsCallable,
   HOUR_MS,
   MINUTE_MS,
   payOrderCallable,
 } from '@sorrel/domain';
 import type { Order } from '@sorrel/domain';
-import {
-  FAKE_CARDS,
-  FakePaymentGateway,
-} from '../../../dev/functions/FakePaymentGateway';
+import { FAKE_CARDS } from '../../../dev/functions/FakePaymentGateway';
 import { SAMPLE_ADDRESS } from '../../../dev/seed/pharmacy/patients';
 import { expectRefusal } from '../../support/expectRefusal';
 import {
@@ -30,6 +26,7 @@ import {
   buildReorderRequest,
   createFaultyServer,
   createServerAt,
+  createServerWithFailingCardList,
   gateway,
   listAuditActions,
   listCharges,
@@ -54,12 +51,6 @@ function payOrder(card = FAKE_CARDS.succeeds, testServer = server) {
 
 function cancelOrder(testServer = server) {
   return testServer.call(cancelOrderCallable, patient, { orderId: order.id });
-}
-
-function createServerWithFailingCardList() {
-  const paymentGateway = new FakePaymentGateway(server.dependencies.firestore);
-  paymentGateway.listCards = () => Promise.reject(new Error('timeout'));
-  return createTestServer({ paymentGateway });
 }
 
 describe('payOrder', () => {
@@ -254,37 +245,5 @@ describe('when the charge request never reaches the gateway', () => {
     expect(
       await gateway.findCharge(String(chargeIdempotencyKey)),
     ).toMatchObject({ status: 'succeeded' });
-  });
-});
-
-describe('getCheckoutOptions', () => {
-  it('returns the saved cards and the treatment', async () => {
-    expect(
-      await server.call(getCheckoutOptionsCallable, patient, {}),
-    ).toMatchObject({
-      isPaymentAvailable: true,
-      cards: [{ last4: '4242' }, { last4: '0002' }, { last4: '0408' }],
-      treatment: { pricePence: 14900 },
-    });
-  });
-
-  it('reports that payment is unavailable when listCards fails', async () => {
-    const options = await createServerWithFailingCardList().call(
-      getCheckoutOptionsCallable,
-      patient,
-      {},
-    );
-
-    expect(options).toMatchObject({ isPaymentAvailable: false, cards: [] });
-  });
-
-  it('reports that payment is unavailable when there is no gateway', async () => {
-    const options = await createTestServer({ paymentGateway: null }).call(
-      getCheckoutOptionsCallable,
-      patient,
-      {},
-    );
-
-    expect(options).toMatchObject({ isPaymentAvailable: false, cards: [] });
   });
 });
