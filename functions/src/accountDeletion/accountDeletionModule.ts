@@ -26,10 +26,11 @@ export const accountDeletionModule: FunctionModule = {
   endpointOptions: {
     deleteAccount: { timeoutSeconds: DELETION_TIMEOUT_SECONDS },
   },
-  createTriggers: dependencies => ({
+  createTriggers: (dependencies, entryOptions) => ({
     resumeAccountDeletions: onSchedule(
       {
         schedule: 'every 15 minutes',
+        secrets: entryOptions.resumeAccountDeletions?.secrets ?? [],
         timeoutSeconds: DELETION_TIMEOUT_SECONDS,
       },
       () => resumeAccountDeletions(dependencies),
