@@ -11,8 +11,8 @@ import { createTestFoodEntry } from '../support/testRecords';
 import { createTestPatient, type TestUser } from '../support/testUsers';
 import { expect, test } from './support/fixtures';
 import { chooseFocus, openHabitsTab } from './support/habits';
-import { getFakePlatform, openPreview } from './support/preview';
-import { clickButton, openProgressTab } from './support/progress';
+import { clickButton, getFakePlatform, openPreview } from './support/preview';
+import { openProgressTab } from './support/progress';
 import {
   expectWeighInUpload,
   findRequests,

@@ -2,9 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 import { getLocalDate } from '@sorrel/domain';
 import { generateDailyWeighIns } from '../support/testWeighIns';
 import { expect, test } from './support/fixtures';
+import { clickButton } from './support/preview';
 import {
   addLastMonthPhoto,
-  clickButton,
   deleteOpenPhoto,
   openProgress,
 } from './support/progress';

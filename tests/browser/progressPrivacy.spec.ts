@@ -1,9 +1,13 @@
 import { createTestPatient } from '../support/testUsers';
 import { expect, test } from './support/fixtures';
-import { getFakePlatform, openPreview, setOnline } from './support/preview';
+import {
+  clickButton,
+  getFakePlatform,
+  openPreview,
+  setOnline,
+} from './support/preview';
 import {
   choosePhoto,
-  clickButton,
   openProgressTab,
   resumeApp,
   savePhoto,

@@ -5,6 +5,7 @@ import { PATIENT_LOGINS, STAFF_LOGINS } from '../../dev/testLogins';
 import { getCodeHistoryReference } from '../../functions/src/signIn/codeHistory';
 import { expect, test } from '../browser/support/fixtures';
 import {
+  clickButton,
   getFakePlatform,
   openPreview,
   setOnline,
@@ -17,10 +18,6 @@ const { auth, firestore } = getEmulatorAdmin();
 
 function createShortAddress(): string {
   return `alex${randomInt(100_000)}@example.com`;
-}
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 function fillField(page: Page, name: string, text: string) {

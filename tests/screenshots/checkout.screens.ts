@@ -4,17 +4,13 @@ import { getEmulatorAdmin } from '../../dev/emulatorAdmin';
 import { TREATMENT_PRODUCT } from '../../dev/seed/pharmacy/products';
 import { getOrders } from '../../functions/src/orders/orderCollection';
 import { test } from '../browser/support/fixtures';
-import { setOnline } from '../browser/support/preview';
+import { clickButton, setOnline } from '../browser/support/preview';
 import {
   createReorderPatient,
   saveTestAddress,
 } from '../support/orderPatients';
 import { createTestOrder } from '../support/testOrders';
-import {
-  captureOrderScreen,
-  clickButton,
-  openOrdersPage,
-} from './support/orderPages';
+import { captureOrderScreen, openOrdersPage } from './support/orderPages';
 
 async function openPaymentStep(page: Page): Promise<Order> {
   const patient = await createReorderPatient();

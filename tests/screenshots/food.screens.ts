@@ -10,7 +10,7 @@ import { SERVER_ONLY_BARCODE, UNKNOWN_BARCODE } from '../support/testDiary';
 import { createTestPatient } from '../support/testUsers';
 import { captureScreen } from './support/captureScreen';
 
-function clickButton(page: Page, name: string | RegExp) {
+function clickFirstButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
 
@@ -44,31 +44,31 @@ test('Today with a history', async ({ page }) => {
   await captureWithText(page, 'today', 'Breakfast');
   await page.getByText('Snacks', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'food/today-meals');
-  await clickButton(page, 'Choose a day');
-  await clickButton(page, 'Previous month');
+  await clickFirstButton(page, 'Choose a day');
+  await clickFirstButton(page, 'Previous month');
   await captureWithText(page, 'calendar', 'Go to today');
-  await clickButton(page, /food logged/);
+  await clickFirstButton(page, /food logged/);
   await page.getByText('Back to today').scrollIntoViewIfNeeded();
   await captureWithText(page, 'past-day', 'Back to today');
-  await clickButton(page, /^Copy .* to another day/);
+  await clickFirstButton(page, /^Copy .* to another day/);
   await captureWithText(page, 'copy-meal', /^Copy to/);
-  await clickButton(page, 'Close');
-  await clickButton(page, / g protein$/);
+  await clickFirstButton(page, 'Close');
+  await clickFirstButton(page, / g protein$/);
   await captureWithText(page, 'edit-entry', 'Save changes');
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Back to today');
-  await clickButton(page, 'Add food');
+  await clickFirstButton(page, 'Back');
+  await clickFirstButton(page, 'Back to today');
+  await clickFirstButton(page, 'Add food');
   await captureWithText(page, 'recent-foods', 'Recent');
   await page.getByRole('searchbox').fill('porridge');
   await captureWithText(page, 'search', 'UK foods');
-  await clickButton(page, /^Meal:/);
+  await clickFirstButton(page, /^Meal:/);
   await captureWithText(page, 'meal-menu', 'Which meal?');
 });
 
 test('logging as a new patient', async ({ page }) => {
   await openPreview(page, await createTestPatient());
   await captureWithText(page, 'today-empty', 'Nothing logged yet');
-  await clickButton(page, 'Add food');
+  await clickFirstButton(page, 'Add food');
   await captureWithText(page, 'add-food-empty', 'What did you have?');
   await page.getByRole('searchbox').fill('qqzzxx');
   await captureWithText(page, 'no-results', 'No foods found');
@@ -77,52 +77,52 @@ test('logging as a new patient', async ({ page }) => {
   await page.getByRole('searchbox').fill('can of coke');
   await captureWithText(page, 'search-brand', 'Brands');
   await page.getByRole('searchbox').fill('250ml milk');
-  await clickButton(page, /^Semi-skimmed milk/);
+  await clickFirstButton(page, /^Semi-skimmed milk/);
   await captureWithText(page, 'portion-drink', 'What this adds to your day');
-  await clickButton(page, 'Back');
+  await clickFirstButton(page, 'Back');
   await page.route('**/searchFoods', route => route.abort());
   await page.getByRole('searchbox').fill('qqzzxxy');
   await captureWithText(page, 'search-failed', "We couldn't load more foods");
   await setOnline(page, false);
   await page.getByRole('searchbox').fill('2 slices toast');
-  await clickButton(page, /^Add White toast/);
+  await clickFirstButton(page, /^Add White toast/);
   await captureWithText(page, 'added-offline', 'Done');
   await page.getByRole('searchbox').fill('heinz baked beans');
-  await clickButton(page, /Heinz · /);
+  await clickFirstButton(page, /Heinz · /);
   await captureWithText(page, 'portion', 'What this adds to your day');
   await page.getByRole('radio', { name: 'Grams' }).click();
   await page.keyboard.type('5001');
   await captureWithText(page, 'portion-invalid', /^Enter an amount/);
   await page.getByLabel('Amount in grams').fill('830');
-  await clickButton(page, /^Add to (breakfast|lunch|dinner|snacks)/);
+  await clickFirstButton(page, /^Add to (breakfast|lunch|dinner|snacks)/);
   await captureWithText(page, 'today-offline', /will sync later/);
 });
 
 test('scanning', async ({ page }) => {
   await openPreview(page, await createTestPatient());
-  await clickButton(page, 'Scan');
+  await clickFirstButton(page, 'Scan');
   await page.getByLabel('Turn the torch on').waitFor();
   await captureScreen(page, 'food/scan');
-  await clickButton(page, 'Type the number');
+  await clickFirstButton(page, 'Type the number');
   await page.getByLabel('Barcode number').fill('12345');
-  await clickButton(page, 'Look it up');
+  await clickFirstButton(page, 'Look it up');
   await captureWithText(page, 'scan-type-number', /doesn't look right/);
-  await clickButton(page, 'Close');
+  await clickFirstButton(page, 'Close');
   await emitBarcode(page, UNKNOWN_BARCODE);
   await captureWithText(page, 'scan-not-found', 'Not found — search instead');
-  await clickButton(page, 'Scan again');
+  await clickFirstButton(page, 'Scan again');
   await page.route('**/lookupBarcode', route => route.abort());
   await emitBarcode(page, SERVER_ONLY_BARCODE);
   await captureWithText(page, 'scan-failed', "We couldn't look that up");
   await setOnline(page, false);
-  await clickButton(page, 'Try again');
+  await clickFirstButton(page, 'Try again');
   await captureWithText(page, 'scan-offline', /isn't on your phone/);
-  await clickButton(page, 'Add it from the label');
+  await clickFirstButton(page, 'Add it from the label');
   await captureWithText(page, 'label', 'Typical values');
   await page.getByLabel('Name', { exact: true }).fill('Oat bar');
-  await clickButton(page, 'Save food');
+  await clickFirstButton(page, 'Save food');
   await captureWithText(page, 'label-invalid', /^Enter a number/);
-  await clickButton(page, 'Back');
+  await clickFirstButton(page, 'Back');
   await captureWithText(page, 'label-discard', 'Discard your changes?');
 });
 
@@ -130,12 +130,12 @@ test('scanning without a camera', async ({ page }) => {
   await openPreview(page, await createTestPatient());
   const fakes = await getFakePlatform(page);
   await fakes.evaluate(({ camera }) => camera.setAvailable(false));
-  await clickButton(page, 'Scan');
+  await clickFirstButton(page, 'Scan');
   await captureWithText(page, 'scan-no-camera', 'No camera available');
-  await clickButton(page, 'Close the camera');
+  await clickFirstButton(page, 'Close the camera');
   await fakes.evaluate(({ cameraPermission }) =>
     cameraPermission.setStatus('denied'),
   );
-  await clickButton(page, 'Scan');
+  await clickFirstButton(page, 'Scan');
   await captureWithText(page, 'scan-denied', 'Camera access is off');
 });

@@ -13,11 +13,11 @@ import { PATIENT_LOGINS } from '../../dev/testLogins';
 import { test } from '../browser/support/fixtures';
 import { chooseFocus, openHabitsTab } from '../browser/support/habits';
 import {
+  clickButton,
   getFakePlatform,
   openPreview,
   setOnline,
 } from '../browser/support/preview';
-import { clickButton } from '../browser/support/progress';
 import { createPatientWithHabits } from '../support/testHabits';
 import { createTestPatient } from '../support/testUsers';
 import { blockPull } from './support/blockPull';

@@ -1,6 +1,10 @@
 import { DAY_MS, type Order, type OrderStatus } from '@sorrel/domain';
 import { test } from '../browser/support/fixtures';
-import { openPreview, setOnline } from '../browser/support/preview';
+import {
+  clickButton,
+  openPreview,
+  setOnline,
+} from '../browser/support/preview';
 import {
   createOrderHistory,
   createPendingPaymentOrder,
@@ -9,11 +13,7 @@ import {
 import { createTestOrder } from '../support/testOrders';
 import { createTestPatient } from '../support/testUsers';
 import { captureScreen } from './support/captureScreen';
-import {
-  captureOrderScreen,
-  clickButton,
-  openOrdersPage,
-} from './support/orderPages';
+import { captureOrderScreen, openOrdersPage } from './support/orderPages';
 
 const STATUS_CASES: [string, OrderStatus, Partial<Order>, string][] = [
   ['unpaid', 'awaiting_payment', {}, 'Awaiting payment'],

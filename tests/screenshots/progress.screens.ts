@@ -2,12 +2,16 @@ import type { Page } from '@playwright/test';
 import { addDaysToDate, getLocalDate } from '@sorrel/domain';
 import { PATIENT_LOGINS } from '../../dev/testLogins';
 import { expect, test } from '../browser/support/fixtures';
-import { openPreview, setClock, setOnline } from '../browser/support/preview';
+import {
+  clickButton,
+  openPreview,
+  setClock,
+  setOnline,
+} from '../browser/support/preview';
 import {
   addLastMonthPhoto,
   addWeighIn,
   choosePhoto,
-  clickButton,
   deleteOpenPhoto,
   openProgress,
   openProgressTab,

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { PATIENT_LOGINS } from '../../dev/testLogins';
 import { expect, test } from '../browser/support/fixtures';
 import {
+  clickButton,
   getFakePlatform,
   openPreview,
   setOnline,
@@ -17,10 +18,6 @@ function clickText(page: Page, text: string) {
     .click();
 }
 
-function clickIconButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function captureText(page: Page, text: string, name: string) {
   await expect(page.getByText(text).last()).toBeVisible();
   await captureScreen(page, `settings/${name}`);
@@ -28,7 +25,7 @@ async function captureText(page: Page, text: string, name: string) {
 
 async function openSettings(page: Page) {
   await openPreview(page, await createTestPatient());
-  await clickIconButton(page, 'Settings');
+  await clickButton(page, 'Settings');
 }
 
 async function removeBiometrics(page: Page) {
@@ -45,7 +42,7 @@ async function removeBiometrics(page: Page) {
 
 test('Settings', async ({ page }) => {
   await openPreview(page, PATIENT_LOGINS.established);
-  await clickIconButton(page, 'Settings');
+  await clickButton(page, 'Settings');
   await captureText(page, 'Lock with Face ID', 'top');
   await page.getByText('Sorrel version').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings/bottom');
@@ -92,7 +89,7 @@ test('notifications', async ({ page }) => {
     );
     await clickText(page, 'Reminders and notifications');
     await captureText(page, 'Key dates', `notifications-${status}`);
-    await clickIconButton(page, 'Back');
+    await clickButton(page, 'Back');
   }
 });
 

@@ -1,12 +1,8 @@
 import { test } from '../browser/support/fixtures';
-import { setOnline } from '../browser/support/preview';
+import { clickButton, setOnline } from '../browser/support/preview';
 import { createReorderPatient } from '../support/orderPatients';
 import { deleteShopProducts, saveShopProduct } from '../support/shopProducts';
-import {
-  captureOrderScreen,
-  clickButton,
-  openOrdersPage,
-} from './support/orderPages';
+import { captureOrderScreen, openOrdersPage } from './support/orderPages';
 
 test('shop, product and basket', async ({ page }) => {
   await openOrdersPage(page, await createReorderPatient());

@@ -60,3 +60,7 @@ export async function setClock(page: Page, instant: string): Promise<void> {
 function waitForPreview(page: Page): Promise<JSHandle<Preview>> {
   return page.waitForFunction(() => window.sorrelPreview);
 }
+
+export function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}

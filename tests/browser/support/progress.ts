@@ -4,11 +4,7 @@ import { getEmulatorAdmin } from '../../../dev/emulatorAdmin';
 import { writeSeedRecords } from '../../../dev/seed/writeSeedRecords';
 import { createTestPatient } from '../../support/testUsers';
 import { expect } from './fixtures';
-import { getFakePlatform, openPreview } from './preview';
-
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { clickButton, getFakePlatform, openPreview } from './preview';
 
 export async function openProgressTab(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Progress' }).click();

@@ -3,13 +3,6 @@ import { openPreview } from '../../browser/support/preview';
 import type { TestUser } from '../../support/testUsers';
 import { captureScreen } from './captureScreen';
 
-export async function clickButton(
-  page: Page,
-  name: string | RegExp,
-): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function openOrdersPage(
   page: Page,
   patient: TestUser,
