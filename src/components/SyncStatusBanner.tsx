@@ -53,7 +53,7 @@ export function SyncStatusBanner(): ReactNode {
         icon="cloud-alert-outline"
         title={`We couldn't sync ${formatCount(refusedCount, 'change')}`}
         message="Nothing is lost, and we'll keep trying."
-        action={{ label: 'Retry', onPress: retrySync }}
+        action={{ label: 'Try again', onPress: retrySync }}
       />
     );
   }
@@ -64,7 +64,7 @@ export function SyncStatusBanner(): ReactNode {
         icon="cloud-alert-outline"
         title="Your history didn't load"
         message="You can carry on, and we'll keep trying."
-        action={{ label: 'Retry', onPress: retrySync }}
+        action={{ label: 'Try again', onPress: retrySync }}
       />
     );
   }

@@ -91,7 +91,7 @@ function assertProductSavable(
   if (!isNew && currentProduct?.kind !== product.kind) {
     throw new CallableError(
       'invalid_input',
-      'A product’s kind can’t be changed',
+      "A product's kind can't be changed",
       'kind',
     );
   }

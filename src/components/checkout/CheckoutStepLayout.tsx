@@ -1,7 +1,5 @@
 import type { CheckoutStep, OrderKind } from '@sorrel/domain';
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles } from '../../helpers/createThemedStyles';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { AppText } from '../AppText';
 import { BackButton } from '../BackButton';
@@ -9,6 +7,7 @@ import { Column } from '../Column';
 import { HeaderBar } from '../HeaderBar';
 import { OfflineBanner } from '../OfflineBanner';
 import { ScrollScreen } from '../ScrollScreen';
+import { StepIndicator } from '../StepIndicator';
 
 const STEPS_BY_KIND: Record<OrderKind, CheckoutStep[]> = {
   treatment: ['checkIn', 'address', 'payment'],
@@ -34,28 +33,18 @@ export function CheckoutStepLayout({
   children,
   ...screenProps
 }: CheckoutStepLayoutProps): ReactNode {
-  const styles = useStyles();
   const isOnline = useIsOnline();
   const steps = STEPS_BY_KIND[kind];
-  const stepIndex = steps.indexOf(step);
   return (
     <ScrollScreen
       {...screenProps}
       header={
         <HeaderBar>
           <BackButton />
-          {steps.map((stepName, index) => (
-            <View
-              key={stepName}
-              style={[
-                styles.segment,
-                index <= stepIndex && styles.reachedSegment,
-              ]}
-            />
-          ))}
-          <AppText variant="caption" color="textMuted">
-            Step {stepIndex + 1} of {steps.length}
-          </AppText>
+          <StepIndicator
+            stepNumber={steps.indexOf(step) + 1}
+            stepCount={steps.length}
+          />
         </HeaderBar>
       }
     >
@@ -74,13 +63,3 @@ export function CheckoutStepLayout({
     </ScrollScreen>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  segment: {
-    flex: 1,
-    height: 8,
-    borderRadius: 4,
-    backgroundColor: colors.track,
-  },
-  reachedSegment: { backgroundColor: colors.accent },
-}));

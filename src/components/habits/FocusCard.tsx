@@ -81,7 +81,7 @@ export function FocusCard({ weekStart, goal }: FocusWeek): ReactNode {
           tone="warning"
           title="We couldn't check your steps"
           message="Some walks may be missing."
-          action={{ label: 'Retry', onPress: walks.retryEvaluation }}
+          action={{ label: 'Try again', onPress: walks.retryEvaluation }}
         />
       )}
     </>

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { AppText } from '../AppText';
 import { BackButton } from '../BackButton';
 import { Button } from '../Button';
-import { Column } from '../Column';
 import { HeaderBar } from '../HeaderBar';
-import { LinearProgress } from '../LinearProgress';
 import { ScrollScreen } from '../ScrollScreen';
+import { StepIndicator } from '../StepIndicator';
 
 export interface StepNavigation {
   /** Starts at 1. */
@@ -33,12 +31,7 @@ export function IntroductionStep({
       header={
         <HeaderBar>
           {onBack && <BackButton onPress={onBack} />}
-          <Column isFlexible gap="xs">
-            <AppText variant="caption" color="textMuted">
-              Step {stepNumber} of {stepCount}
-            </AppText>
-            <LinearProgress fraction={stepNumber / stepCount} />
-          </Column>
+          <StepIndicator stepNumber={stepNumber} stepCount={stepCount} />
           {!isLastStep && (
             <Button
               variant="text"

@@ -24,7 +24,7 @@ export function LoadFailureCard({
           message="Please try again in a moment."
           action={{
             label: 'Try again',
-            variant: 'secondary',
+            icon: 'refresh',
             onPress: onRetry,
           }}
         />

@@ -77,16 +77,17 @@ export function ProductGrid({
         products === null ? (
           <GridSkeleton />
         ) : (
-          <EmptyState
-            illustration="basket"
-            title="Nothing on the shelves yet"
-            message="Please check back soon."
-            action={{
-              label: 'Back to Orders',
-              variant: 'secondary',
-              onPress: navigation.goBack,
-            }}
-          />
+          <Card style={styles.emptyCard}>
+            <EmptyState
+              illustration="basket"
+              title="Nothing on the shelves yet"
+              message="Please check back soon."
+              action={{
+                label: 'Back to Orders',
+                onPress: navigation.goBack,
+              }}
+            />
+          </Card>
         )
       }
     />
@@ -116,6 +117,7 @@ const CELL_PADDING = CARD_GAP / 2;
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.md - CELL_PADDING },
   header: { gap: CARD_GAP, padding: CELL_PADDING, paddingTop: 2 },
+  emptyCard: { margin: CELL_PADDING },
   cell: { width: '50%', padding: CELL_PADDING },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -11,7 +11,7 @@ import {
 } from '../../export/createExportFile';
 
 const FETCH_FAILURE_MESSAGE =
-  "We couldn't fetch your data. Check your connection, then try again.";
+  "We couldn't fetch your data. Check your connection and try again.";
 const SHARE_FAILURE_MESSAGE =
   "We couldn't share your file. Check that your phone has free space, then try again.";
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCardSegment } from '../../components/ListCardSegment';
 import { ListSkeleton } from '../../components/ListSkeleton';
@@ -41,16 +42,17 @@ export function PastOrdersScreen({
     }
     if (orders.length === 0) {
       return (
-        <EmptyState
-          illustration="parcel"
-          title="No orders yet"
-          message="Every order you place will be listed here."
-          action={{
-            label: 'Browse supplements',
-            variant: 'secondary',
-            onPress: () => navigation.navigate('Supplements'),
-          }}
-        />
+        <Card>
+          <EmptyState
+            illustration="parcel"
+            title="No orders yet"
+            message="Every order you place will be listed here."
+            action={{
+              label: 'Browse supplements',
+              onPress: () => navigation.navigate('Supplements'),
+            }}
+          />
+        </Card>
       );
     }
     return null;
@@ -78,7 +80,9 @@ export function PastOrdersScreen({
         initialNumToRender={ORDER_PAGE_SIZE}
         onEndReached={loadNextPage}
         ListFooterComponent={
-          <View style={styles.status}>{renderStatus()}</View>
+          <View style={orders.length > 0 && styles.status}>
+            {renderStatus()}
+          </View>
         }
         contentContainerStyle={styles.content}
       />

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -60,12 +61,17 @@ export function PhotosScreen({
           </Column>
         }
         ListEmptyComponent={
-          <EmptyState
-            illustration="camera"
-            title="No photos yet"
-            message="Add one whenever you like. Only you can see it."
-            action={{ label: 'Add a photo', onPress: () => setIsAdding(true) }}
-          />
+          <Card style={styles.emptyCard}>
+            <EmptyState
+              illustration="camera"
+              title="No photos yet"
+              message="Add one whenever you like. Only you can see it."
+              action={{
+                label: 'Add a photo',
+                onPress: () => setIsAdding(true),
+              }}
+            />
+          </Card>
         }
         contentContainerStyle={styles.content}
       />
@@ -80,5 +86,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   header: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.sm },
+  emptyCard: { margin: CELL_PADDING },
   cell: { width: `${100 / COLUMN_COUNT}%`, padding: CELL_PADDING },
 });

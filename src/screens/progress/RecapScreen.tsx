@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Card } from '../../components/Card';
 import { CardSkeleton } from '../../components/CardSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { LoggedDaysCard } from '../../components/recaps/LoggedDaysCard';
@@ -29,12 +30,14 @@ export function RecapScreen({
     }
     if (recap === undefined) {
       return (
-        <EmptyState
-          illustration="calendar"
-          title="Nothing logged this month"
-          message="A recap appears once a month has a meal, a weigh-in or steps."
-          action={{ label: 'Back to Progress', onPress: navigation.popToTop }}
-        />
+        <Card>
+          <EmptyState
+            illustration="calendar"
+            title="Nothing logged this month"
+            message="A recap appears once a month has a meal, a weigh-in or steps."
+            action={{ label: 'Back to Progress', onPress: navigation.popToTop }}
+          />
+        </Card>
       );
     }
     return (

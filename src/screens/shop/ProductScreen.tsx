@@ -27,12 +27,14 @@ export function ProductScreen({
   if (product === undefined) {
     return (
       <ScrollScreen header={header}>
-        <EmptyState
-          illustration="search"
-          title="No longer available"
-          message="This product has left our range."
-          action={{ label: 'Back to the shop', onPress: navigation.goBack }}
-        />
+        <Card>
+          <EmptyState
+            illustration="search"
+            title="No longer available"
+            message="This product has left our range."
+            action={{ label: 'Back to the shop', onPress: navigation.goBack }}
+          />
+        </Card>
       </ScrollScreen>
     );
   }

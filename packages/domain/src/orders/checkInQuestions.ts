@@ -21,13 +21,13 @@ export const CHECK_IN_QUESTIONS: Record<CheckInQuestionKey, CheckInQuestion> = {
   sideEffects: {
     label: 'Side effects',
     text: 'Have you had any side effects since your last order?',
-    unansweredMessage: 'Tell us if you’ve had side effects',
+    unansweredMessage: "Tell us if you've had side effects",
     detailsPrompt: 'Describe your side effects',
   },
   missedDoses: {
     label: 'Missed doses',
     text: 'Have you missed any doses?',
-    unansweredMessage: 'Tell us if you’ve missed any doses',
+    unansweredMessage: "Tell us if you've missed any doses",
     detailsPrompt: 'Tell us how many doses you missed, and when',
   },
   newMedicines: {
@@ -45,7 +45,7 @@ export const CHECK_IN_QUESTIONS: Record<CheckInQuestionKey, CheckInQuestion> = {
   pregnancy: {
     label: 'Pregnancy or breastfeeding',
     text: 'Are you pregnant, planning a pregnancy or breastfeeding?',
-    unansweredMessage: 'Tell us if you’re pregnant or breastfeeding',
+    unansweredMessage: "Tell us if you're pregnant or breastfeeding",
     detailsPrompt: 'Tell us which: pregnant, planning or breastfeeding',
   },
   plannedSurgery: {
