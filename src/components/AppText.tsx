@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorToken } from '../constants/colors';
 import {
   FONT_FAMILIES,
-  MAX_FONT_SCALE,
   TEXT_VARIANTS,
   type FontWeight,
   type TextVariant,
 } from '../constants/typography';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 import { useTheme } from '../context/ThemeContext';
 
 interface AppTextProps extends TextProps {
@@ -30,9 +30,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         styles[variant],

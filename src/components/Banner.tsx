@@ -5,9 +5,9 @@ import { CARD_GAP, RADII } from '../constants/layout';
 import { useTheme } from '../context/ThemeContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
-import { Column } from './Column';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
+import { TextColumn } from './TextColumn';
 import { TextLink, type LabeledAction } from './TextLink';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -46,25 +46,27 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size={18} color={foreground} />
-      <Column isFlexible>
-        <AppText variant="caption" weight="bold" color={foreground}>
-          {title}
-        </AppText>
-        {message !== undefined && (
-          <AppText variant="caption" color={foreground}>
-            {message}
+      <Row canWrap align="flex-start" style={styles.content}>
+        <TextColumn minWidth={100}>
+          <AppText variant="caption" weight="bold" color={foreground}>
+            {title}
           </AppText>
+          {message !== undefined && (
+            <AppText variant="caption" color={foreground}>
+              {message}
+            </AppText>
+          )}
+          {children}
+        </TextColumn>
+        {action && (
+          <TextLink
+            {...action}
+            isUnderlined
+            variant="caption"
+            color={foreground}
+          />
         )}
-        {children}
-      </Column>
-      {action && (
-        <TextLink
-          {...action}
-          isUnderlined
-          variant="caption"
-          color={foreground}
-        />
-      )}
+      </Row>
     </Row>
   );
 }
@@ -75,4 +77,5 @@ const styles = StyleSheet.create({
     paddingVertical: 13,
     borderRadius: RADII.input,
   },
+  content: { flex: 1 },
 });

@@ -22,11 +22,15 @@ export function CardHeader({
         {title}
       </AppText>
       {caption !== undefined && (
-        <Row gap="xs">
+        <Row gap="xs" style={styles.shrinkable}>
           {captionIcon && (
             <Icon name={captionIcon} size={14} color="textMuted" />
           )}
-          <AppText variant="caption" color="textMuted">
+          <AppText
+            variant="caption"
+            color="textMuted"
+            style={styles.shrinkable}
+          >
             {caption}
           </AppText>
         </Row>
@@ -35,4 +39,7 @@ export function CardHeader({
   );
 }
 
-const styles = StyleSheet.create({ header: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  header: { rowGap: 0 },
+  shrinkable: { flexShrink: 1 },
+});

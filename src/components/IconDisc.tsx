@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TONE_COLORS, type Tone } from '../constants/colors';
 import { RADII } from '../constants/layout';
 import { useTheme } from '../context/ThemeContext';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { Icon, type IconName } from './Icon';
 
 interface IconDiscProps {
@@ -11,12 +12,17 @@ interface IconDiscProps {
   size?: number;
 }
 
+/** A decorative icon beside text. Large text takes its width instead. */
 export function IconDisc({
   icon,
   tone = 'primary',
   size = 38,
 }: IconDiscProps): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) {
+    return null;
+  }
   const { background, foreground } = TONE_COLORS[tone];
   return (
     <View

@@ -4,6 +4,7 @@ import { Column } from './Column';
 import { FieldError } from './FieldError';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { Row } from './Row';
+import { TextColumn } from './TextColumn';
 
 export interface TextFieldProps extends InputBoxProps {
   label: string;
@@ -23,10 +24,10 @@ export function TextField({
   const isInvalid = errorMessage !== undefined;
   return (
     <Column gap="xs">
-      <Row>
-        <AppText isFlexible variant="label">
-          {label}
-        </AppText>
+      <Row canWrap>
+        <TextColumn minWidth={90}>
+          <AppText variant="label">{label}</AppText>
+        </TextColumn>
         {labelAction}
       </Row>
       <InputBox

@@ -7,6 +7,8 @@ import { createThemedStyles } from '../helpers/createThemedStyles';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Row } from './Row';
+import { TextColumn } from './TextColumn';
 import { TextLink, type LabeledAction } from './TextLink';
 
 // Clears the tab bar and the raised add button.
@@ -43,10 +45,12 @@ export function Toast({
           size={20}
           color={isError ? 'carbs' : 'inversePrimary'}
         />
-        <AppText isFlexible color="onInverseSurface">
-          {message}
-        </AppText>
-        {action && <TextLink {...action} color="inversePrimary" />}
+        <Row canWrap style={styles.content}>
+          <TextColumn minWidth={100}>
+            <AppText color="onInverseSurface">{message}</AppText>
+          </TextColumn>
+          {action && <TextLink {...action} color="inversePrimary" />}
+        </Row>
       </Animated.View>
     </KeyboardStickyView>
   );
@@ -55,6 +59,7 @@ export function Toast({
 const useStyles = createThemedStyles(colors => ({
   container: { position: 'absolute', left: SPACING.md, right: SPACING.md },
   nonInteractive: { pointerEvents: 'none' },
+  content: { flex: 1 },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

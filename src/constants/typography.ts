@@ -24,5 +24,8 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const MAX_FONT_SCALE = 2;
 
+/** For the header bar, which never scrolls out of the content's way. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 /** For text inside a shape of fixed size, such as a ring or an avatar. */
 export const MAX_FIXED_SHAPE_FONT_SCALE = 1.2;

@@ -121,7 +121,7 @@ describe('notifications', () => {
     platform.notificationPermission.setStatus('denied');
 
     await pressButton(/Reminders and notifications/);
-    await pressButton('Open phone settings');
+    await pressButton('Open Settings');
 
     expect(platform.linkOpener.settingsOpenCount).toBe(1);
   });

@@ -5,12 +5,13 @@ import {
 } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Column } from '../Column';
 import { Row } from '../Row';
 import { ScreenFooter } from '../ScreenFooter';
+import { TextColumn } from '../TextColumn';
 import { TextLink } from '../TextLink';
 
 interface AddedFoodFooterProps {
@@ -30,18 +31,23 @@ export function AddedFoodFooter({
   useAnnouncement(`${title}: ${description}`);
   return (
     <ScreenFooter>
-      <Row gap="md">
-        <Column isFlexible>
+      <Row canWrap gap="md" justify="flex-end" style={styles.row}>
+        <TextColumn minWidth={130}>
           <AppText variant="label">{title}</AppText>
           <AppText variant="caption" color="textMuted">
             {description}
           </AppText>
-        </Column>
-        <TextLink label="Undo" onPress={onUndo} />
-        <Button label="Done" onPress={onDone} style={styles.doneButton} />
+        </TextColumn>
+        <Row gap="md">
+          <TextLink label="Undo" onPress={onUndo} />
+          <Button label="Done" onPress={onDone} style={styles.doneButton} />
+        </Row>
       </Row>
     </ScreenFooter>
   );
 }
 
-const styles = StyleSheet.create({ doneButton: { minWidth: '26%' } });
+const styles = StyleSheet.create({
+  row: { rowGap: SPACING.xs },
+  doneButton: { minWidth: 84 },
+});

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import Animated, { FadeInUp, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, RADII, SHADOWS, SPACING } from '../../constants/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { createThemedStyles } from '../../helpers/createThemedStyles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
@@ -50,17 +52,19 @@ export function BadgeCelebration({
             <BadgeArtwork badge={latestBadge} width={48} />
           </Animated.View>
         )}
-        <Column isFlexible>
-          <AppText variant="caption" weight="semibold" color="inversePrimary">
-            {heading}
-          </AppText>
-          <AppText
-            variant={badges.length === 1 ? 'subheading' : 'label'}
-            color="onInverseSurface"
-          >
-            {titles}
-          </AppText>
-        </Column>
+        <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+          <Column isFlexible>
+            <AppText variant="caption" weight="semibold" color="inversePrimary">
+              {heading}
+            </AppText>
+            <AppText
+              variant={badges.length === 1 ? 'subheading' : 'label'}
+              color="onInverseSurface"
+            >
+              {titles}
+            </AppText>
+          </Column>
+        </MaxFontScaleContext>
       </Animated.View>
     </View>
   );

@@ -29,9 +29,7 @@ export function ReviewReminderCard(): ReactNode {
       <Button
         variant="secondary"
         size="small"
-        label={
-          status === 'denied' ? 'Open phone settings' : 'Turn on reminders'
-        }
+        label={status === 'denied' ? 'Open Settings' : 'Turn on reminders'}
         onPress={enableReminder}
       />
     </Card>

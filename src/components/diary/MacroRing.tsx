@@ -6,6 +6,7 @@ import type { ColorToken } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
 import { MAX_FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../context/ThemeContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../AppText';
 import { RING_CIRCLE_PROPS, RING_VIEWBOX_SIZE, RingArc } from './RingArc';
 
@@ -21,6 +22,7 @@ const RING_COLORS: Record<
 
 const MAX_REVOLUTION_COUNT = 2;
 const LONG_VALUE_LENGTH = 6;
+const LARGE_TEXT_RING_SCALE = 1.6;
 
 interface MacroRingProps {
   macroKey: MacroKey;
@@ -42,6 +44,7 @@ export function MacroRing({
   accessibilityLabel,
 }: MacroRingProps): ReactNode {
   const { colors } = useTheme();
+  const ringScale = useHasLargeText() ? LARGE_TEXT_RING_SCALE : 1;
   const { fill, overflow } = RING_COLORS[macroKey];
   const drawnFraction = Math.min(fraction, MAX_REVOLUTION_COUNT);
   const { cx, cy } = RING_CIRCLE_PROPS;
@@ -52,7 +55,7 @@ export function MacroRing({
       aria-label={accessibilityLabel}
       style={styles.column}
     >
-      <View style={styles.ring}>
+      <View style={[styles.ring, { width: RING_VIEWBOX_SIZE * ringScale }]}>
         <Svg
           width="100%"
           height="100%"
@@ -80,7 +83,7 @@ export function MacroRing({
         <AppText
           weight="bold"
           color="onInverseSurface"
-          maxFontSizeMultiplier={MAX_FIXED_SHAPE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_SHAPE_FONT_SCALE * ringScale}
           style={valueText.length >= LONG_VALUE_LENGTH && styles.longValue}
         >
           {valueText}
@@ -104,7 +107,6 @@ export function MacroRing({
 const styles = StyleSheet.create({
   column: { alignItems: 'center' },
   ring: {
-    width: RING_VIEWBOX_SIZE,
     maxWidth: '96%',
     aspectRatio: 1,
     alignItems: 'center',

@@ -9,7 +9,7 @@ import {
   type FocusWeek,
 } from '@sorrel/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useWeekActivity } from '../../hooks/habits/useWeekActivity';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
@@ -19,15 +19,12 @@ import { Divider } from '../Divider';
 import { Icon } from '../Icon';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
+import { TextColumn } from '../TextColumn';
 import { ChooseFocusButton } from './ChooseFocusButton';
 import { FocusCardSkeleton } from './FocusCardSkeleton';
 import { GoalWeek } from './GoalWeek';
 
-// In points at a font scale of 1. With less room the button wraps below the summary.
-const MIN_SUMMARY_WIDTH = 116;
-
 export function FocusCard({ weekStart, goal }: FocusWeek): ReactNode {
-  const { fontScale } = useWindowDimensions();
   const { activity, walks, isLoading } = useWeekActivity(weekStart, [goal]);
   if (isLoading) {
     return <FocusCardSkeleton />;
@@ -36,15 +33,17 @@ export function FocusCard({ weekStart, goal }: FocusWeek): ReactNode {
   return (
     <>
       <Card variant="brand">
-        <Row justify="space-between">
-          <Row canWrap gap="xs" style={styles.weekLabel}>
-            <AppText variant="caption" color="onBrandMuted">
-              This week's focus
-            </AppText>
-            <AppText variant="caption" weight="semibold" color="onBrand">
-              {formatWeekRange(weekStart)}
-            </AppText>
-          </Row>
+        <Row canWrap>
+          <TextColumn minWidth={116}>
+            <Row canWrap gap="xs" style={styles.weekLabel}>
+              <AppText variant="caption" color="onBrandMuted">
+                This week's focus
+              </AppText>
+              <AppText variant="caption" weight="semibold" color="onBrand">
+                {formatWeekRange(weekStart)}
+              </AppText>
+            </Row>
+          </TextColumn>
           {progress.kind === 'auto' && <Pill label="Automatic" />}
         </Row>
         <Column>
@@ -58,9 +57,7 @@ export function FocusCard({ weekStart, goal }: FocusWeek): ReactNode {
         <GoalWeek weekStart={weekStart} progress={progress} variant="brand" />
         <Divider isDashed color="onBrandOutline" />
         <Row canWrap justify="space-between">
-          <Column
-            style={{ flexGrow: 1, flexBasis: MIN_SUMMARY_WIDTH * fontScale }}
-          >
+          <TextColumn minWidth={116}>
             <Row canWrap gap="xs">
               <AppText variant="subheading" color="onBrand">
                 {formatDayProgress(progress)}
@@ -72,7 +69,7 @@ export function FocusCard({ weekStart, goal }: FocusWeek): ReactNode {
             <AppText variant="caption" color="onBrandMuted">
               {formatMealProgress(progress) ?? formatRemainingDays(progress)}
             </AppText>
-          </Column>
+          </TextColumn>
           <ChooseFocusButton />
         </Row>
       </Card>
@@ -88,4 +85,4 @@ export function FocusCard({ weekStart, goal }: FocusWeek): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ weekLabel: { flex: 1, rowGap: 0 } });
+const styles = StyleSheet.create({ weekLabel: { rowGap: 0 } });

@@ -1,6 +1,5 @@
 import { countDaysBetween, formatLongDate, getUkDate } from '@sorrel/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 import { useStore } from 'zustand';
 import { useOrderStores } from '../../context/OrdersContext';
@@ -10,9 +9,9 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { Column } from '../Column';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
+import { TextColumn } from '../TextColumn';
 import { OrderOpensReminder } from './OrderOpensReminder';
 
 export function NextOrderCard(): ReactNode {
@@ -60,14 +59,14 @@ export function NextOrderCard(): ReactNode {
   return (
     <Card variant="inverse">
       <Row canWrap justify="space-between">
-        <Column style={styles.heading}>
+        <TextColumn minWidth={140}>
           <AppText variant="caption" color="onInverseSurfaceMuted">
             {futureOpenDate === null ? 'Your next order' : 'Next order opens'}
           </AppText>
           <AppText role="heading" variant="subheading" color="onInverseSurface">
             {getHeadline()}
           </AppText>
-        </Column>
+        </TextColumn>
         {futureOpenDate !== null && (
           <Pill
             label={formatCountdown(countDaysBetween(ukToday, futureOpenDate))}
@@ -76,7 +75,7 @@ export function NextOrderCard(): ReactNode {
         {canReorder && <Pill label="Open now" />}
       </Row>
       <Row canWrap>
-        <View style={styles.explanation}>
+        <TextColumn minWidth={110}>
           {futureOpenDate === null ? (
             <AppText variant="caption" color="onInverseSurfaceMuted">
               {getExplanation()}
@@ -84,7 +83,7 @@ export function NextOrderCard(): ReactNode {
           ) : (
             <OrderOpensReminder />
           )}
-        </View>
+        </TextColumn>
         <Button
           variant="inverse"
           size="small"
@@ -101,8 +100,3 @@ export function NextOrderCard(): ReactNode {
 function formatCountdown(dayCount: number): string {
   return dayCount === 1 ? 'Tomorrow' : `In ${dayCount} days`;
 }
-
-const styles = StyleSheet.create({
-  heading: { flexGrow: 1, flexBasis: 140 },
-  explanation: { flexGrow: 1, flexBasis: 110 },
-});

@@ -25,7 +25,7 @@ export function PaymentStatusBanner({ order }: { order: Order }): ReactNode {
         <Banner
           tone="warning"
           title="Your card was declined"
-          message="You haven't been charged. Try again or use another card."
+          message="You haven't been charged. Try another card, or check with your bank."
         />
       );
     case 'pending':

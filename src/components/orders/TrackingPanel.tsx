@@ -12,9 +12,9 @@ import { useShowToast } from '../../context/ToastContext';
 import { createThemedStyles } from '../../helpers/createThemedStyles';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { AppText } from '../AppText';
-import { Column } from '../Column';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
+import { TextColumn } from '../TextColumn';
 
 interface TrackingPanelProps {
   carrier: Carrier;
@@ -39,14 +39,14 @@ export function TrackingPanel({
 
   return (
     <View style={styles.panel}>
-      <Column style={styles.texts}>
+      <TextColumn minWidth={136}>
         <AppText variant="caption" color="textMuted">
           {carrierName} tracking number
         </AppText>
         <AppText selectable weight="bold">
           {formatTrackingNumber(trackingNumber)}
         </AppText>
-      </Column>
+      </TextColumn>
       <Row gap="xs">
         <IconButton
           icon="content-copy"
@@ -79,5 +79,4 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.input,
     backgroundColor: colors.background,
   },
-  texts: { flexGrow: 1, flexBasis: 136 },
 }));

@@ -48,7 +48,7 @@ export function NotificationPermissionCard(): ReactNode {
           />
           <Button
             size="small"
-            label="Open phone settings"
+            label="Open Settings"
             onPress={() => linkOpener.openSettings()}
           />
         </Card>

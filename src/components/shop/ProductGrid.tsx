@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, RADII, SPACING } from '../../constants/layout';
 import { useBasket } from '../../hooks/shop/useBasket';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -28,11 +29,12 @@ export function ProductGrid({
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const { items, saveItem } = useBasket();
+  const columnCount = useHasLargeText() ? 1 : 2;
 
   function renderProduct({ item: product }: { item: Product }): ReactElement {
     const basketQuantity = getItemQuantity(items, product.sku);
     return (
-      <View style={styles.cell}>
+      <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
         <ProductTile
           product={product}
           basketQuantity={basketQuantity}
@@ -45,8 +47,10 @@ export function ProductGrid({
 
   return (
     <FlatList
+      // FlatList cannot change numColumns without remounting.
+      key={columnCount}
       data={products}
-      numColumns={2}
+      numColumns={columnCount}
       keyExtractor={product => product.sku}
       renderItem={renderProduct}
       contentContainerStyle={[
@@ -104,7 +108,7 @@ function GridSkeleton(): ReactNode {
       style={styles.skeleton}
     >
       {Array.from({ length: SKELETON_TILE_COUNT }, (_value, index) => (
-        <View key={index} style={styles.cell}>
+        <View key={index} style={[styles.cell, styles.halfWidth]}>
           <Skeleton height={250} borderRadius={RADII.card} />
         </View>
       ))}
@@ -118,6 +122,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.md - CELL_PADDING },
   header: { gap: CARD_GAP, padding: CELL_PADDING, paddingTop: 2 },
   emptyCard: { margin: CELL_PADDING },
-  cell: { width: '50%', padding: CELL_PADDING },
+  cell: { padding: CELL_PADDING },
+  halfWidth: { width: '50%' },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
 });

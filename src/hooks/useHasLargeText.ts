@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_LARGE_FONT_SCALE = 1.5;
+
+/** Returns whether text needs the space that artwork and columns would take. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
+}
