@@ -53,6 +53,7 @@ export function TextLink({
 const styles = StyleSheet.create({
   link: {
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     marginVertical: -13,
     paddingVertical: 13,
     alignItems: 'center',

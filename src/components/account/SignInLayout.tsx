@@ -9,6 +9,7 @@ import {
   RADII,
   SPACING,
 } from '../../constants/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../helpers/createThemedStyles';
 import { useIsShortScreen } from '../../hooks/account/useIsShortScreen';
 import { AppText } from '../AppText';
@@ -39,7 +40,11 @@ export function SignInLayout({ children }: { children: ReactNode }): ReactNode {
       >
         <View style={[styles.hero, isCompact && styles.compactHero]}>
           <LeafLogo size={isCompact ? 40 : 60} />
-          <AppText variant="display" color="onBrand">
+          <AppText
+            variant="display"
+            color="onBrand"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             Sorrel
           </AppText>
           {!isCompact && (

@@ -5,8 +5,9 @@ import {
 } from '@sorrel/domain';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import type { FoodListRow } from '../../hooks/diary/foodListRows';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { Icon } from '../Icon';
@@ -31,16 +32,20 @@ export const FoodRow = memo(function FoodRow({
   onUndo,
   onOpen,
 }: FoodRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const { food, amount } = row;
   const summary = formatFoodSummary(food);
   const amountText = formatCompactAmount(amount, food.unit);
   return (
-    <Row gap="xs" align="stretch">
+    <Row canWrap={hasLargeText} align="stretch" style={styles.row}>
       <Touchable
         feedback="fade"
         aria-label={`${food.name}, ${summary}`}
         onPress={() => onOpen(row)}
-        style={styles.details}
+        style={[
+          styles.details,
+          hasLargeText ? styles.fullWidth : styles.flexible,
+        ]}
       >
         <IconDisc icon={getFoodIcon(row)} />
         <Column isFlexible>
@@ -55,7 +60,7 @@ export const FoodRow = memo(function FoodRow({
         <Touchable
           aria-label={`${addedEntry ? 'Remove' : 'Add'} ${food.name}, ${amountText}`}
           onPress={() => (addedEntry ? onUndo(addedEntry) : onAdd(row))}
-          style={styles.addButton}
+          style={hasLargeText ? styles.stackedAddButton : styles.addButton}
         >
           <Icon
             name={addedEntry ? 'check-circle' : 'plus-circle-outline'}
@@ -76,8 +81,10 @@ export const FoodRow = memo(function FoodRow({
 });
 
 const styles = StyleSheet.create({
+  row: { rowGap: 0, columnGap: SPACING.xs },
+  flexible: { flex: 1 },
+  fullWidth: { width: '100%' },
   details: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
@@ -91,5 +98,13 @@ const styles = StyleSheet.create({
     marginRight: -SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  amount: { fontSize: 12, lineHeight: 16 },
+  stackedAddButton: {
+    width: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  amount: { flexShrink: 1, fontSize: 12, lineHeight: 16 },
 });

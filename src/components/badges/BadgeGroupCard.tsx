@@ -2,11 +2,14 @@ import { formatNumber, type BadgeProgress } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useToday } from '../../hooks/useToday';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
 import { LinearProgress } from '../LinearProgress';
 import { BadgeTile } from './BadgeTile';
+
+const LARGE_TEXT_COLUMN_COUNT = 2;
 
 interface BadgeGroupCardProps {
   title: string;
@@ -27,6 +30,7 @@ export function BadgeGroupCard({
   children,
 }: BadgeGroupCardProps): ReactNode {
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const nextBadge = badges.find(badge => badge.isNext);
   return (
     <Card>
@@ -45,7 +49,7 @@ export function BadgeGroupCard({
             key={badge.id}
             badge={badge}
             today={today}
-            columnCount={columnCount}
+            columnCount={hasLargeText ? LARGE_TEXT_COLUMN_COUNT : columnCount}
           />
         ))}
       </View>

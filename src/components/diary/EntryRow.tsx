@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
+import { TextColumn } from '../TextColumn';
 import { Touchable } from '../Touchable';
 
 export const EntryRow = memo(function EntryRow({
@@ -33,12 +34,12 @@ export const EntryRow = memo(function EntryRow({
       onPress={() => navigation.navigate('EditEntry', { entry })}
       style={styles.row}
     >
-      <Column isFlexible>
+      <TextColumn minWidth={100}>
         <AppText>{name}</AppText>
         <AppText variant="caption" color="textMuted">
           {details.join(' · ')}
         </AppText>
-      </Column>
+      </TextColumn>
       <Column align="flex-end">
         <AppText variant="label">{protein}</AppText>
         <AppText variant="caption" color="textMuted">
@@ -52,8 +53,10 @@ export const EntryRow = memo(function EntryRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
 });

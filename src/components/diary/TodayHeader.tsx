@@ -1,6 +1,7 @@
 import { getFirstName, getLocalHour } from '@sorrel/domain';
 import { memo, useState, type ReactNode } from 'react';
 import { useClockValue } from '../../hooks/useClockValue';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { IconButton } from '../IconButton';
@@ -26,10 +27,11 @@ export const TodayHeader = memo(function TodayHeader({
   ...calendarProps
 }: TodayHeaderProps): ReactNode {
   const greeting = useClockValue(getGreeting);
+  const hasLargeText = useHasLargeText();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   return (
     <TabHeader>
-      <InitialsAvatar displayName={displayName} />
+      {!hasLargeText && <InitialsAvatar displayName={displayName} />}
       <Column isFlexible>
         <AppText variant="caption" color="textMuted">
           {greeting},

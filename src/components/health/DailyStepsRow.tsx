@@ -51,9 +51,13 @@ export const DailyStepsRow = memo(function DailyStepsRow({
 
 function StepsLabel({ text }: { text: string }): ReactNode {
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.shrinkable}>
       <Icon name="shoe-print" size={18} color="onInverseSurface" />
-      <AppText variant="label" color="onInverseSurface">
+      <AppText
+        variant="label"
+        color="onInverseSurface"
+        style={styles.shrinkable}
+      >
         {text}
       </AppText>
     </Row>
@@ -70,7 +74,11 @@ function StepCount({ date }: { date: string }): ReactNode {
       <StepsLabel text={formatCount(stepDay.steps, 'step')} />
       <Row style={styles.privacyNote}>
         <Icon name="lock-outline" size={14} color="onInverseSurfaceMuted" />
-        <AppText variant="caption" color="onInverseSurfaceMuted">
+        <AppText
+          variant="caption"
+          color="onInverseSurfaceMuted"
+          style={styles.shrinkable}
+        >
           Stays on this phone
         </AppText>
       </Row>
@@ -95,5 +103,6 @@ function ConnectPrompt({ onConnect }: { onConnect: () => void }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { rowGap: 0, columnGap: 4 },
-  privacyNote: { gap: 3 },
+  privacyNote: { flexShrink: 1, gap: 3 },
+  shrinkable: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/layout';
 import { createThemedStyles } from '../../helpers/createThemedStyles';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useNowMs } from '../../hooks/useNowMs';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
@@ -12,11 +13,14 @@ import { TabHeader } from '../TabHeader';
 export function MessagesHeader(): ReactNode {
   const styles = useStyles();
   const nowMs = useNowMs();
+  const hasLargeText = useHasLargeText();
   return (
     <TabHeader>
-      <View style={styles.avatar}>
-        <LeafLogo size={26} />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.avatar}>
+          <LeafLogo size={26} />
+        </View>
+      )}
       <Column isFlexible>
         <AppText role="heading" variant="subheading">
           Pharmacy team

@@ -4,14 +4,17 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { Row } from '../Row';
+import { TextColumn } from '../TextColumn';
 import { TotalRow } from './TotalRow';
 
 export function OrderTotalCard({ items }: { items: OrderItem[] }): ReactNode {
   return (
     <Card>
       {items.map(({ sku, name, qty, pricePence }) => (
-        <Row key={sku} align="flex-start">
-          <AppText isFlexible>{qty === 1 ? name : `${name} × ${qty}`}</AppText>
+        <Row key={sku} canWrap align="flex-start" justify="flex-end">
+          <TextColumn minWidth={100}>
+            <AppText>{qty === 1 ? name : `${name} × ${qty}`}</AppText>
+          </TextColumn>
           <AppText>{formatPrice(qty * pricePence)}</AppText>
         </Row>
       ))}

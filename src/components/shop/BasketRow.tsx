@@ -2,6 +2,7 @@ import { formatPrice, type PricedItem } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CARD_GAP, MIN_TOUCH_SIZE } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { Pill } from '../Pill';
@@ -19,14 +20,17 @@ export function BasketRow({
   item,
   onChangeQuantity,
 }: BasketRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const { name, pricePence, previousPricePence, isAvailable } = item;
   return (
     <Row align="flex-start" style={styles.row}>
-      <ProductImage
-        imageId={item.imageId}
-        isDimmed={!isAvailable}
-        style={styles.image}
-      />
+      {!hasLargeText && (
+        <ProductImage
+          imageId={item.imageId}
+          isDimmed={!isAvailable}
+          style={styles.image}
+        />
+      )}
       <Column isFlexible gap="xs">
         <Column>
           <AppText variant="label">{name}</AppText>

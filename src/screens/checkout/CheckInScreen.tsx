@@ -12,6 +12,7 @@ import { Card } from '../../components/Card';
 import { CheckInQuestionCard } from '../../components/checkout/CheckInQuestionCard';
 import { CheckoutStepLayout } from '../../components/checkout/CheckoutStepLayout';
 import { Row } from '../../components/Row';
+import { TextColumn } from '../../components/TextColumn';
 import { TextField } from '../../components/TextField';
 import { TextLink } from '../../components/TextLink';
 import { WeightFields } from '../../components/WeightFields';
@@ -74,10 +75,12 @@ export function CheckInScreen({
       footer={
         <>
           {areErrorsShown && firstInvalidField && (
-            <Row>
-              <AppText isFlexible variant="caption" color="textMuted">
-                {formatCount(invalidFields.length, 'answer')} to go
-              </AppText>
+            <Row canWrap>
+              <TextColumn minWidth={80}>
+                <AppText variant="caption" color="textMuted">
+                  {formatCount(invalidFields.length, 'answer')} to go
+                </AppText>
+              </TextColumn>
               <TextLink
                 variant="caption"
                 label="Skip for now"
