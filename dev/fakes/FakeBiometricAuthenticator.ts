@@ -26,7 +26,7 @@ export class FakeBiometricAuthenticator implements BiometricAuthenticator {
   }
 
   /** Tries biometrics, then the passcode if `prompt` allows it. */
-  async authenticate(prompt: BiometricPrompt): Promise<BiometricResult> {
+  async authenticateUser(prompt: BiometricPrompt): Promise<BiometricResult> {
     this.shownPrompts.push(prompt);
     const state = this.store.getState();
     const result =

@@ -20,7 +20,7 @@ export class FakePermission implements Permission {
     return this.store.getState().status;
   }
 
-  async request(): Promise<'granted' | 'denied'> {
+  async requestPermission(): Promise<'granted' | 'denied'> {
     const { status, promptResult } = this.store.getState();
     if (status !== 'undetermined') {
       return status;

@@ -5,13 +5,13 @@ import type { PushMessage, PushService } from '../../src/platform/pushService';
 import type { Unsubscribe } from '../../src/platform/unsubscribe';
 
 export class FakePushService implements PushService {
-  /** `token` is `null` until the first `register`. */
+  /** `token` is `null` until the first `registerDevice`. */
   readonly store = createStore<{ token: string | null }>(() => ({
     token: null,
   }));
   private readonly messages = new BufferedEmitter<PushMessage>();
 
-  async register(): Promise<string> {
+  async registerDevice(): Promise<string> {
     const token = this.store.getState().token ?? `fake-push-${generateUuid()}`;
     this.store.setState({ token });
     return token;

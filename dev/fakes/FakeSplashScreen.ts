@@ -3,7 +3,7 @@ import type { SplashScreen } from '../../src/platform/splashScreen';
 export class FakeSplashScreen implements SplashScreen {
   isVisible = true;
 
-  async hide(): Promise<void> {
+  async hideSplashScreen(): Promise<void> {
     this.isVisible = false;
   }
 }

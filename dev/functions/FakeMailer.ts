@@ -9,7 +9,7 @@ const INBOX_PATH = join(STATE_DIRECTORY, 'inbox.jsonl');
 
 /** Records emails in a file, which every function's process can read. */
 export class FakeMailer implements Mailer {
-  async send(email: Email): Promise<void> {
+  async sendEmail(email: Email): Promise<void> {
     mkdirSync(STATE_DIRECTORY, { recursive: true });
     appendFileSync(INBOX_PATH, `${JSON.stringify(email)}\n`);
   }

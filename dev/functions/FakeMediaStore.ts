@@ -2,18 +2,21 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { MediaFile, MediaStore } from '../../functions/src/media/mediaStore';
+import type {
+  MediaFile,
+  MediaStore,
+} from '../../functions/src/media/mediaStore';
 
 /** Keeps files in a temporary directory that the functions, seeds and tests share. */
 export class FakeMediaStore implements MediaStore {
-  async put(id: string, { contentType, bytes }: MediaFile): Promise<void> {
+  async saveFile(id: string, { contentType, bytes }: MediaFile): Promise<void> {
     const directory = getFileDirectory(id);
     await mkdir(directory, { recursive: true });
     await writeFile(join(directory, 'content-type'), contentType);
     await writeFile(join(directory, 'content'), bytes);
   }
 
-  async get(id: string): Promise<MediaFile | null> {
+  async readFile(id: string): Promise<MediaFile | null> {
     const directory = getFileDirectory(id);
     if (!existsSync(directory)) {
       return null;
@@ -24,7 +27,7 @@ export class FakeMediaStore implements MediaStore {
     };
   }
 
-  async remove(id: string): Promise<void> {
+  async deleteFile(id: string): Promise<void> {
     await rm(getFileDirectory(id), { recursive: true, force: true });
   }
 }

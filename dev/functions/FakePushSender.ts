@@ -10,7 +10,7 @@ import { FAKE_PUSH_QUEUE_PATH } from '../push/fakePushQueue';
 export class FakePushSender implements PushSender {
   constructor(private readonly firestore: Firestore) {}
 
-  async send(token: string, payload: PushPayload): Promise<PushResult> {
+  async sendPush(token: string, payload: PushPayload): Promise<PushResult> {
     await this.firestore
       .collection(FAKE_PUSH_QUEUE_PATH)
       .add({ token, ...payload });

@@ -37,7 +37,7 @@ export async function subscribeToFakePushes(
   emulatorHosts: EmulatorHosts,
   showNotification: (notification: FakeNotification) => void,
 ): Promise<void> {
-  const token = await pushService.register();
+  const token = await pushService.registerDevice();
   const queue = collection(connectToQueue(emulatorHosts), FAKE_PUSH_QUEUE_PATH);
   onSnapshot(query(queue, where('token', '==', token)), snapshot => {
     const additions = snapshot

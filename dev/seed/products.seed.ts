@@ -9,7 +9,7 @@ export async function seedProducts({ firestore }: SeedContext): Promise<void> {
   const mediaStore = new FakeMediaStore();
   for (const product of [TREATMENT_PRODUCT, ...Object.values(SUPPLEMENTS)]) {
     if (product.imageId !== null) {
-      await mediaStore.put(product.imageId, {
+      await mediaStore.saveFile(product.imageId, {
         contentType: 'image/png',
         bytes: await readFile(
           join(__dirname, 'productImages', `${product.sku}.png`),

@@ -6,6 +6,8 @@ import { logFailure } from '../helpers/logFailure';
 export function useHideSplashScreen(): void {
   const { splashScreen } = useServices();
   useEffect(() => {
-    splashScreen.hide().catch(error => logFailure('splashScreen.hide', error));
+    splashScreen
+      .hideSplashScreen()
+      .catch(error => logFailure('hideSplashScreen', error));
   }, [splashScreen]);
 }

@@ -25,7 +25,7 @@ export function usePermission(permission: Permission): PermissionState {
   const requestPermission = useCallback(
     () =>
       permission
-        .request()
+        .requestPermission()
         .then(setStatus)
         .catch(error => logFailure('requestPermission', error)),
     [permission],

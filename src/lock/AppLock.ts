@@ -82,7 +82,7 @@ export class AppLock {
 
   /** Call this only on a press: the prompt itself causes lifecycle events. */
   async authenticatePatient(message: string): Promise<BiometricResult> {
-    const result = await this.services.biometricAuthenticator.authenticate({
+    const result = await this.services.biometricAuthenticator.authenticateUser({
       message,
       allowPasscode: getUnlockMethod(this.store.getState()) === 'passcode',
     });

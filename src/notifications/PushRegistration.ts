@@ -29,7 +29,7 @@ export class PushRegistration {
     if (pushService === null || userId === this.registeredUserId) {
       return;
     }
-    const token = await pushService.register();
+    const token = await pushService.registerDevice();
     await keyValueStorage.setItem(TOKEN_KEY, token);
     await registerPushToken(firebase, token);
     this.registeredUserId = userId;

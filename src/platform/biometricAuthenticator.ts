@@ -18,5 +18,5 @@ export type BiometricResult = 'success' | 'cancelled' | 'failed';
 export interface BiometricAuthenticator {
   getCapabilities(): Promise<BiometricCapabilities>;
   /** Never rejects: a mismatch, a lockout and an OS error are all `failed`. */
-  authenticate(prompt: BiometricPrompt): Promise<BiometricResult>;
+  authenticateUser(prompt: BiometricPrompt): Promise<BiometricResult>;
 }

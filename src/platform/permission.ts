@@ -5,5 +5,5 @@ export interface Permission {
   /** The status can change while the app is in the background. */
   getStatus(): Promise<PermissionStatus>;
   /** Shows the OS prompt when the OS still allows one. */
-  request(): Promise<'granted' | 'denied'>;
+  requestPermission(): Promise<'granted' | 'denied'>;
 }

@@ -11,7 +11,7 @@ export interface PushMessage {
 
 export interface PushService {
   /** Resolves to this installation's push token. Never prompts. */
-  register(): Promise<string>;
+  registerDevice(): Promise<string>;
   /**
    * A tap made while no listener was registered, such as the one that launched
    * the app, is delivered once to the next listener.

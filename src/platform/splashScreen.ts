@@ -1,4 +1,4 @@
 export interface SplashScreen {
   /** The launch screen covers the app until this is called. Idempotent. */
-  hide(): Promise<void>;
+  hideSplashScreen(): Promise<void>;
 }

@@ -92,7 +92,7 @@ describe('saveProduct', () => {
 
     await saveProduct({ isNew: false }, JPEG_BYTES);
 
-    expect(await mediaStore.get(String(imageId))).toBeNull();
+    expect(await mediaStore.readFile(String(imageId))).toBeNull();
   });
 
   it('refuses a file that is not PNG, JPEG or WebP', async () => {
@@ -148,16 +148,16 @@ describe.each([
   const file = { contentType: 'image/png', bytes: PNG_BYTES };
 
   it('returns the file that was put', async () => {
-    await store.put(sku, file);
+    await store.saveFile(sku, file);
 
-    expect(await store.get(sku)).toEqual(file);
+    expect(await store.readFile(sku)).toEqual(file);
   });
 
   it('returns null after remove', async () => {
-    await store.put(sku, file);
+    await store.saveFile(sku, file);
 
-    await store.remove(sku);
+    await store.deleteFile(sku);
 
-    expect(await store.get(sku)).toBeNull();
+    expect(await store.readFile(sku)).toBeNull();
   });
 });

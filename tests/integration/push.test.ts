@@ -28,7 +28,7 @@ let token: string;
 let sentPushes: { token: string; payload: PushPayload }[];
 
 const recordingSender: PushSender = {
-  async send(recipientToken, payload) {
+  async sendPush(recipientToken, payload) {
     sentPushes.push({ token: recipientToken, payload });
     return 'sent';
   },
@@ -123,18 +123,18 @@ describe('the push for a reply', () => {
   });
 
   it('deletes a token that the provider reports as expired', async () => {
-    await sendReply({ send: async () => 'token_expired' });
+    await sendReply({ sendPush: async () => 'token_expired' });
 
     expect(await listPushTokens(firestore, patient.uid)).toEqual([]);
   });
 
-  it.each<[string, PushSender['send']]>([
+  it.each<[string, PushSender['sendPush']]>([
     ['rejects', () => Promise.reject(new Error('provider is unavailable'))],
     ['never responds', () => new Promise(() => undefined)],
   ])(
     'does not fail the reply when the provider %s',
-    async (_description, send) => {
-      await sendReply({ send });
+    async (_description, sendPush) => {
+      await sendReply({ sendPush });
 
       expect(await listServerMessages(patient.uid)).toHaveLength(1);
     },
@@ -192,7 +192,7 @@ describe('the push for an order change', () => {
 
   it('does not fail the change when the provider rejects', async () => {
     const order = await decideOrder('approve', {
-      send: () => Promise.reject(new Error('provider is unavailable')),
+      sendPush: () => Promise.reject(new Error('provider is unavailable')),
     });
 
     expect(order.status).toBe('approved');

@@ -76,7 +76,7 @@ it.each([
 
 it('allows an immediate retry when the mail server fails', async () => {
   jest
-    .spyOn(client.mailer, 'send')
+    .spyOn(client.mailer, 'sendEmail')
     .mockRejectedValueOnce(new Error('ECONNREFUSED'));
   await expect(client.requestCode()).rejects.toMatchObject({
     reason: 'unreachable',

@@ -19,7 +19,9 @@ function waitForTokens(userId: string, expected: string[]) {
 async function renderWithPush(platform = createFakePlatform()) {
   const patient = await createTestPatient();
   await renderApp({ patient, platform, hasPushService: true });
-  await waitForTokens(patient.uid, [await platform.pushService.register()]);
+  await waitForTokens(patient.uid, [
+    await platform.pushService.registerDevice(),
+  ]);
   return { patient, platform };
 }
 

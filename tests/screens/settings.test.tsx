@@ -173,7 +173,7 @@ it('applies the saved appearance before the splash hides', async () => {
   // The OS does not keep the preference across launches.
   act(() => platform.appearance.setPreference('system'));
   const schemesAtHide: string[] = [];
-  platform.splashScreen.hide = async () => {
+  platform.splashScreen.hideSplashScreen = async () => {
     schemesAtHide.push(platform.appearance.getColorScheme());
   };
 

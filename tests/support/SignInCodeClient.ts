@@ -23,7 +23,7 @@ export class SignInCodeClient {
   /** Newest first. */
   readonly inbox: Email[] = [];
   readonly mailer = {
-    send: async (email: Email) => {
+    sendEmail: async (email: Email) => {
       this.inbox.unshift(email);
     },
   };

@@ -11,7 +11,7 @@ export class SmtpMailer implements Mailer {
   /** `getSettings` is a function because a secret is readable only during a request. */
   constructor(private readonly getSettings: () => SmtpSettings) {}
 
-  async send({ to, subject, text }: Email): Promise<void> {
+  async sendEmail({ to, subject, text }: Email): Promise<void> {
     const { url, fromAddress } = this.getSettings();
     await createTransport(url).sendMail({
       from: { name: 'Sorrel', address: fromAddress },

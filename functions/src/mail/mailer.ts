@@ -6,5 +6,5 @@ export interface Email {
 
 export interface Mailer {
   /** Rejects unless the mail server accepted `email`. */
-  send(email: Email): Promise<void>;
+  sendEmail(email: Email): Promise<void>;
 }

@@ -5,5 +5,5 @@ import type { Email, Mailer } from './mailer';
 export async function sendEmail(mailer: Mailer, email: Email): Promise<void> {
   assertNoBlockedWords(email.subject);
   assertNoBlockedWords(email.text);
-  await mailer.send(email);
+  await mailer.sendEmail(email);
 }

@@ -16,15 +16,15 @@ export class FirestoreMediaStore implements MediaStore {
     this.files = getTypedCollection(firestore, 'media', mediaFileSchema);
   }
 
-  async put(id: string, file: MediaFile): Promise<void> {
+  async saveFile(id: string, file: MediaFile): Promise<void> {
     await this.files.doc(id).set(file);
   }
 
-  async get(id: string): Promise<MediaFile | null> {
+  async readFile(id: string): Promise<MediaFile | null> {
     return (await this.files.doc(id).get()).data() ?? null;
   }
 
-  async remove(id: string): Promise<void> {
+  async deleteFile(id: string): Promise<void> {
     await this.files.doc(id).delete();
   }
 }

@@ -24,7 +24,7 @@ function createProductImageFunction(mediaStore: MediaStore): HttpsFunction {
   return onRequest(async (request, response) => {
     const { id } = request.query;
     const file = documentIdSchema.isValidSync(id)
-      ? await mediaStore.get(id)
+      ? await mediaStore.readFile(id)
       : null;
     if (file === null) {
       response.sendStatus(404);

@@ -36,9 +36,9 @@ export async function saveProduct(
     };
     if (!isDeepStrictEqual(product, currentProduct)) {
       assertProductSavable(product, currentProduct, isNew);
-      // put is idempotent, so a retried transaction can repeat it.
+      // saveFile is idempotent, so a retried transaction can repeat it.
       if (image !== null) {
-        await mediaStore.put(image.id, image.file);
+        await mediaStore.saveFile(image.id, image.file);
       }
       transaction.set(reference, product);
       appendAuditEvent(context, transaction, {
@@ -54,7 +54,7 @@ export async function saveProduct(
     saved.previousImageId !== null &&
     saved.previousImageId !== saved.product.imageId
   ) {
-    await mediaStore.remove(saved.previousImageId);
+    await mediaStore.deleteFile(saved.previousImageId);
   }
   return saved.product;
 }

@@ -63,7 +63,7 @@ async function sendToEachToken(
   const tokens = await listPushTokens(firestore, userId);
   const results = await Promise.allSettled(
     tokens.map(async token => {
-      if ((await pushSender.send(token, payload)) === 'token_expired') {
+      if ((await pushSender.sendPush(token, payload)) === 'token_expired') {
         await deletePushToken(firestore, token);
       }
     }),
@@ -81,5 +81,5 @@ async function sendToEachToken(
 
 async function rejectAfterTimeout(): Promise<never> {
   await setTimeout(PUSH_TIMEOUT_MS, undefined, { ref: false });
-  throw new Error(`send timed out after ${PUSH_TIMEOUT_MS} ms`);
+  throw new Error(`sendPush timed out after ${PUSH_TIMEOUT_MS} ms`);
 }

@@ -11,5 +11,5 @@ export type PushResult = 'sent' | 'token_expired';
 
 export interface PushSender {
   /** Rejects on a failure that leaves the token valid, such as an outage. */
-  send(token: string, payload: PushPayload): Promise<PushResult>;
+  sendPush(token: string, payload: PushPayload): Promise<PushResult>;
 }

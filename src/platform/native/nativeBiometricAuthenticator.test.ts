@@ -57,24 +57,24 @@ describe('getCapabilities', () => {
   });
 });
 
-describe('authenticate', () => {
+describe('authenticateUser', () => {
   it.each([
     [{ success: true }, 'success'],
     [{ success: false, error: 'User cancellation' }, 'cancelled'],
   ])('maps %j to %s', async (result, expectedResult) => {
     simplePrompt.mockResolvedValue(result);
 
-    expect(await authenticator.authenticate(PROMPT)).toBe(expectedResult);
+    expect(await authenticator.authenticateUser(PROMPT)).toBe(expectedResult);
   });
 
   it('maps a rejection to failed', async () => {
     simplePrompt.mockRejectedValue(new Error('Too many attempts.'));
 
-    expect(await authenticator.authenticate(PROMPT)).toBe('failed');
+    expect(await authenticator.authenticateUser(PROMPT)).toBe('failed');
   });
 
   it.each([true, false])('passes allowPasscode %s on', async allowPasscode => {
-    await authenticator.authenticate({ ...PROMPT, allowPasscode });
+    await authenticator.authenticateUser({ ...PROMPT, allowPasscode });
 
     expect(simplePrompt.mock.lastCall[0]).toMatchObject({
       allowDeviceCredentials: allowPasscode,

@@ -36,7 +36,7 @@ export const nativeBiometricAuthenticator: BiometricAuthenticator = {
     };
   },
 
-  async authenticate({ message, allowPasscode }) {
+  async authenticateUser({ message, allowPasscode }) {
     const client = allowPasscode ? biometricsOrPasscode : biometricsOnly;
     try {
       const { success } = await client.simplePrompt({

@@ -51,7 +51,7 @@ export function createNativePlatform(): PlatformServices {
     pushService: null,
     reminderScheduler: createNotifeeReminderScheduler(),
     secureStorage: createKeychainSecureStorage(AsyncStorage),
-    splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
+    splashScreen: { hideSplashScreen: () => BootSplash.hide({ fade: true }) },
     BlurView: NativeBlurView,
     CameraView: NativeCameraView,
     DatePicker: NativeDatePicker,

@@ -38,7 +38,7 @@ describe('createNotifeePermission', () => {
   it('reports denied on Android after a refused request', async () => {
     const permission = createPermission('android', 'DENIED');
 
-    await permission.request();
+    await permission.requestPermission();
 
     expect(await permission.getStatus()).toBe('denied');
   });

@@ -32,7 +32,7 @@ export function createNotifeePermission(storage: KeyValueStorage): Permission {
         : 'undetermined';
     },
 
-    async request() {
+    async requestPermission() {
       const { authorizationStatus } = await notifee.requestPermission();
       await storage.setItem(WAS_REQUESTED_KEY, 'true');
       return isGranted(authorizationStatus) ? 'granted' : 'denied';

@@ -20,6 +20,6 @@ describe('visionCameraPermission', () => {
   it('reports a refused prompt as denied', async () => {
     jest.mocked(VisionCamera.requestCameraPermission).mockResolvedValue(false);
 
-    expect(await visionCameraPermission.request()).toBe('denied');
+    expect(await visionCameraPermission.requestPermission()).toBe('denied');
   });
 });

@@ -13,7 +13,7 @@ export const visionCameraPermission: Permission = {
     return PERMISSION_STATUSES[VisionCamera.cameraPermissionStatus];
   },
 
-  async request() {
+  async requestPermission() {
     const isGranted = await VisionCamera.requestCameraPermission();
     return isGranted ? 'granted' : 'denied';
   },

@@ -104,7 +104,7 @@ describe('dispatchOrder', () => {
     const pushTypes: string[] = [];
     const pushServer = createTestServer({
       pushSender: {
-        async send(_token, payload) {
+        async sendPush(_token, payload) {
           pushTypes.push(payload.data.type);
           return 'sent';
         },
