@@ -1,4 +1,5 @@
 import bankHolidayData from '../../../../data/bank-holidays/uk_bank_holidays.json';
+import { getYear } from '../calendar';
 import { calculateRegularBankHolidays } from './regularBankHolidays';
 
 /**
@@ -15,5 +16,5 @@ export function listBankHolidays(year: number): string[] {
 }
 
 export function isBankHoliday(date: string): boolean {
-  return listBankHolidays(Number(date.slice(0, 4))).includes(date);
+  return listBankHolidays(getYear(date)).includes(date);
 }
