@@ -2,7 +2,11 @@ import type { SavedCard } from '@sorrel/domain';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { getTypedCollection } from '../../functions/src/core/collections';
-import type { ChargeRequest, ChargeResult, PaymentGateway } from '../../functions/src/payments/paymentGateway';
+import type {
+  ChargeRequest,
+  ChargeResult,
+  PaymentGateway,
+} from '../../functions/src/payments/paymentGateway';
 
 /** Every customer has these cards. */
 export const FAKE_CARDS = {
@@ -26,7 +30,11 @@ export class FakePaymentGateway implements PaymentGateway {
   private readonly refunds: CollectionReference;
 
   constructor(firestore: Firestore) {
-    this.charges = getTypedCollection(firestore, 'fakeCharges', fakeChargeSchema);
+    this.charges = getTypedCollection(
+      firestore,
+      'fakeCharges',
+      fakeChargeSchema,
+    );
     this.refunds = firestore.collection('fakeRefunds');
   }
 
@@ -34,7 +42,12 @@ export class FakePaymentGateway implements PaymentGateway {
     return Object.values(FAKE_CARDS);
   }
 
-  async createCharge({ idempotencyKey, customerId, cardId, amountPence }: ChargeRequest): Promise<ChargeResult> {
+  async createCharge({
+    idempotencyKey,
+    customerId,
+    cardId,
+    amountPence,
+  }: ChargeRequest): Promise<ChargeResult> {
     const reference = this.charges.doc(idempotencyKey);
     const charge = (await reference.get()).data() ?? {
       paymentId: `payment-${idempotencyKey}`,
