@@ -39,7 +39,10 @@ const reactNativeProject = {
     '\\.mjs$': ESBUILD_TRANSFORMER,
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
-  setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setUpNativeLibraries.js`],
+  setupFilesAfterEnv: [
+    `${SUPPORT_DIRECTORY}/setUpNativeLibraries.js`,
+    `${SUPPORT_DIRECTORY}/setUpFontScale.js`,
+  ],
 };
 
 function matchTestsIn(...directories) {

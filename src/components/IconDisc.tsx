@@ -12,7 +12,7 @@ interface IconDiscProps {
   size?: number;
 }
 
-/** A decorative icon beside text. Large text takes its width instead. */
+/** A decorative icon beside text. Renders nothing with large text, which needs the width. */
 export function IconDisc({
   icon,
   tone = 'primary',

@@ -24,7 +24,7 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const MAX_FONT_SCALE = 2;
 
-/** For the header bar, which never scrolls out of the content's way. */
+/** For text in the header area, whose height reduces the scrollable area. */
 export const MAX_HEADER_FONT_SCALE = 1.4;
 
 /** For text inside a shape of fixed size, such as a ring or an avatar. */

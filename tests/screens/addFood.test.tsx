@@ -5,6 +5,7 @@ import {
   pressFirstButton,
   searchFood,
 } from '../support/diaryActions';
+import { setFontScale } from '../support/fontScale';
 import { fillField, pressButton, setOnline } from '../support/screenActions';
 import { createTestFoodEntry } from '../support/testRecords';
 
@@ -31,6 +32,17 @@ it('finds bundled foods while offline', async () => {
   expect(
     await screen.findByLabelText('Add Banana, 1 medium banana'),
   ).toBeOnTheScreen();
+});
+
+it('adds a food from the large text layout', async () => {
+  setFontScale(2);
+  await openDiary([createTestFoodEntry({ grams: 53 })]);
+  await pressButton('Add food');
+
+  await pressButton('Add Porridge oats, 53 g');
+  await pressButton('Done');
+
+  expect(await screen.findByLabelText('Protein: 11.6 g of 50 g')).toBeVisible();
 });
 
 it('removes a quickly added food with Undo', async () => {
