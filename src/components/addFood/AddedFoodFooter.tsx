@@ -6,6 +6,10 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
+import {
+  useLastAddedEntry,
+  type QuickAdd,
+} from '../../hooks/diary/useQuickAdd';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -14,32 +18,43 @@ import { ScreenFooter } from '../ScreenFooter';
 import { TextColumn } from '../TextColumn';
 import { TextLink } from '../TextLink';
 
+function formatTitle({ meal }: FoodEntry): string {
+  return `Added to ${formatMealName(meal)}`;
+}
+
+function formatDescription(entry: FoodEntry): string {
+  const { name, unit } = entry.foodSnapshot;
+  return `${name}, ${formatShortAmount(entry, unit)}`;
+}
+
 interface AddedFoodFooterProps {
-  entry: FoodEntry;
-  onUndo: () => void;
+  quickAdd: QuickAdd;
   onDone: () => void;
 }
 
+/** Renders nothing until a food has been added. */
 export function AddedFoodFooter({
-  entry,
-  onUndo,
+  quickAdd,
   onDone,
 }: AddedFoodFooterProps): ReactNode {
-  const { name, unit } = entry.foodSnapshot;
-  const title = `Added to ${formatMealName(entry.meal)}`;
-  const description = `${name}, ${formatShortAmount(entry, unit)}`;
-  useAnnouncement(`${title}: ${description}`);
+  const entry = useLastAddedEntry(quickAdd);
+  useAnnouncement(
+    entry ? `${formatTitle(entry)}: ${formatDescription(entry)}` : null,
+  );
+  if (!entry) {
+    return null;
+  }
   return (
     <ScreenFooter>
       <Row canWrap gap="md" justify="flex-end" style={styles.row}>
         <TextColumn minWidth={130}>
-          <AppText variant="label">{title}</AppText>
+          <AppText variant="label">{formatTitle(entry)}</AppText>
           <AppText variant="caption" color="textMuted">
-            {description}
+            {formatDescription(entry)}
           </AppText>
         </TextColumn>
         <Row gap="md">
-          <TextLink label="Undo" onPress={onUndo} />
+          <TextLink label="Undo" onPress={() => quickAdd.undoEntry(entry)} />
           <Button label="Done" onPress={onDone} style={styles.doneButton} />
         </Row>
       </Row>

@@ -59,13 +59,7 @@ export function FoodListView({
           </View>
         )}
         <ListCardSegment isFirst={row.isFirst} isLast={row.isLast}>
-          <FoodRow
-            row={row}
-            addedEntry={quickAdd.findAddedEntry(row)}
-            onAdd={quickAdd.addFood}
-            onUndo={quickAdd.undoEntry}
-            onOpen={onOpenRow}
-          />
+          <FoodRow row={row} quickAdd={quickAdd} onOpen={onOpenRow} />
         </ListCardSegment>
       </>
     );

@@ -1,12 +1,9 @@
-import {
-  formatCompactAmount,
-  formatFoodSummary,
-  type FoodEntry,
-} from '@sorrel/domain';
+import { formatFoodSummary } from '@sorrel/domain';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
+import { SPACING } from '../../constants/layout';
 import type { FoodListRow } from '../../hooks/diary/foodListRows';
+import type { QuickAdd } from '../../hooks/diary/useQuickAdd';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
@@ -15,27 +12,23 @@ import { IconDisc } from '../IconDisc';
 import { Row } from '../Row';
 import { Touchable } from '../Touchable';
 import { getFoodIcon } from './foodIcons';
+import { QuickAddButton } from './QuickAddButton';
 
 interface FoodRowProps {
   row: FoodListRow;
-  addedEntry: FoodEntry | undefined;
-  onAdd: (row: FoodListRow) => void;
-  onUndo: (entry: FoodEntry) => void;
+  quickAdd: QuickAdd;
   onOpen: (row: FoodListRow) => void;
 }
 
-/** Memoized, so that logging a food re-renders only its own row. */
+/** Memoized, so that a keystroke re-renders no row until the results change. */
 export const FoodRow = memo(function FoodRow({
   row,
-  addedEntry,
-  onAdd,
-  onUndo,
+  quickAdd,
   onOpen,
 }: FoodRowProps): ReactNode {
   const hasLargeText = useHasLargeText();
-  const { food, amount } = row;
+  const { food } = row;
   const summary = formatFoodSummary(food);
-  const amountText = formatCompactAmount(amount, food.unit);
   return (
     <Row canWrap={hasLargeText} align="stretch" style={styles.row}>
       <Touchable
@@ -56,26 +49,7 @@ export const FoodRow = memo(function FoodRow({
         </Column>
         {!row.canQuickAdd && <Icon name="chevron-right" color="textMuted" />}
       </Touchable>
-      {row.canQuickAdd && (
-        <Touchable
-          aria-label={`${addedEntry ? 'Remove' : 'Add'} ${food.name}, ${amountText}`}
-          onPress={() => (addedEntry ? onUndo(addedEntry) : onAdd(row))}
-          style={hasLargeText ? styles.stackedAddButton : styles.addButton}
-        >
-          <Icon
-            name={addedEntry ? 'check-circle' : 'plus-circle-outline'}
-            size={27}
-          />
-          <AppText
-            variant="caption"
-            color="textMuted"
-            align="center"
-            style={styles.amount}
-          >
-            {amountText}
-          </AppText>
-        </Touchable>
-      )}
+      {row.canQuickAdd && <QuickAddButton item={row} quickAdd={quickAdd} />}
     </Row>
   );
 });
@@ -90,21 +64,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  addButton: {
-    width: '22%',
-    minWidth: 64,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginRight: -SPACING.sm,
-    paddingVertical: SPACING.xs,
-  },
-  stackedAddButton: {
-    width: '100%',
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingBottom: SPACING.sm,
-  },
-  amount: { flexShrink: 1, fontSize: 12, lineHeight: 16 },
 });

@@ -1,24 +1,13 @@
 import { MACRO_LABELS, type MacroKey } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G } from 'react-native-svg';
-import type { ColorToken } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
 import { MAX_FIXED_SHAPE_FONT_SCALE } from '../../constants/typography';
-import { useTheme } from '../../context/ThemeContext';
+import { useAnimatedFraction } from '../../hooks/diary/useAnimatedFraction';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../AppText';
-import { RING_CIRCLE_PROPS, RING_VIEWBOX_SIZE, RingArc } from './RingArc';
-
-const RING_COLORS: Record<
-  MacroKey,
-  { fill: ColorToken; overflow: ColorToken }
-> = {
-  proteinG: { fill: 'protein', overflow: 'proteinOverflow' },
-  carbsG: { fill: 'carbs', overflow: 'carbsOverflow' },
-  fatG: { fill: 'fat', overflow: 'fatOverflow' },
-  fibreG: { fill: 'fibre', overflow: 'fibreOverflow' },
-};
+import { RING_VIEWBOX_SIZE } from './RingArc';
+import { RingGraphic } from './RingGraphic';
 
 const MAX_REVOLUTION_COUNT = 2;
 const LONG_VALUE_LENGTH = 6;
@@ -43,11 +32,11 @@ export function MacroRing({
   caption,
   accessibilityLabel,
 }: MacroRingProps): ReactNode {
-  const { colors } = useTheme();
   const ringScale = useHasLargeText() ? LARGE_TEXT_RING_SCALE : 1;
-  const { fill, overflow } = RING_COLORS[macroKey];
-  const drawnFraction = Math.min(fraction, MAX_REVOLUTION_COUNT);
-  const { cx, cy } = RING_CIRCLE_PROPS;
+  const animatedFraction = useAnimatedFraction(
+    Math.min(fraction, MAX_REVOLUTION_COUNT),
+  );
+  const animatedBaseFraction = useAnimatedFraction(baseFraction ?? 0);
   return (
     <View
       accessible
@@ -56,30 +45,14 @@ export function MacroRing({
       style={styles.column}
     >
       <View style={[styles.ring, { width: RING_VIEWBOX_SIZE * ringScale }]}>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox={`0 0 ${RING_VIEWBOX_SIZE} ${RING_VIEWBOX_SIZE}`}
-          style={StyleSheet.absoluteFill}
-        >
-          <G transform={`rotate(-90 ${cx} ${cy})`}>
-            <Circle {...RING_CIRCLE_PROPS} stroke={colors.inverseTrack} />
-            <RingArc fraction={drawnFraction} color={colors[fill]} />
-            {baseFraction !== undefined && (
-              <RingArc
-                fraction={Math.min(baseFraction, 1)}
-                color={colors.inverseMuted}
-              />
-            )}
-            {fraction > 1 && (
-              <RingArc
-                fraction={drawnFraction}
-                revolutionIndex={1}
-                color={colors[overflow]}
-              />
-            )}
-          </G>
-        </Svg>
+        <RingGraphic
+          macroKey={macroKey}
+          fraction={animatedFraction}
+          baseFraction={
+            baseFraction === undefined ? null : animatedBaseFraction
+          }
+          hasOverflow={fraction > 1}
+        />
         <AppText
           weight="bold"
           color="onInverseSurface"

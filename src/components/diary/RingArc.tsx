@@ -1,9 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import Animated, {
-  Easing,
   useAnimatedProps,
-  useSharedValue,
-  withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { Circle } from 'react-native-svg';
 
@@ -17,35 +15,23 @@ export const RING_CIRCLE_PROPS = {
 };
 
 const CIRCUMFERENCE = 2 * Math.PI * RING_CIRCLE_PROPS.r;
-const ANIMATION_DURATION_MS = 600;
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 interface RingArcProps {
   /** 1 is one revolution. */
-  fraction: number;
+  fraction: SharedValue<number>;
   /** The arc draws the part of fraction from revolutionIndex to revolutionIndex + 1. */
   revolutionIndex?: number;
   color: string;
 }
 
-/** Reanimated skips the animation when the OS reduces motion. */
 export function RingArc({
   fraction,
   revolutionIndex = 0,
   color,
 }: RingArcProps): ReactNode {
-  const animatedFraction = useSharedValue(0);
-  useEffect(() => {
-    animatedFraction.value = withTiming(fraction, {
-      duration: ANIMATION_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-    });
-  }, [animatedFraction, fraction]);
   const animatedProps = useAnimatedProps(() => {
-    const length = Math.min(
-      Math.max(animatedFraction.value - revolutionIndex, 0),
-      1,
-    );
+    const length = Math.min(Math.max(fraction.value - revolutionIndex, 0), 1);
     // A round cap would draw a dot at length 0.
     return {
       strokeDashoffset: CIRCUMFERENCE * (1 - length),

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   calculateGoalProgress,
   canTickDate,
@@ -12,19 +11,14 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import { useToggleTick } from '../../hooks/habits/useToggleTick';
 import { useWeekActivity } from '../../hooks/habits/useWeekActivity';
 import { useToday } from '../../hooks/useToday';
-import { CardHeader } from '../CardHeader';
-import { Column } from '../Column';
 import { Icon } from '../Icon';
-import { IconDisc } from '../IconDisc';
-import { LinearProgress } from '../LinearProgress';
 import { ListCard } from '../ListCard';
 import { Row } from '../Row';
 import { Touchable } from '../Touchable';
-import { GOAL_ICONS } from './goalIcons';
+import { TodayFocusSummary } from './TodayFocusSummary';
 
 /** This week's progress on Today. A manual goal can be ticked in place. */
 export function TodayFocusProgress({ weekStart, goal }: FocusWeek): ReactNode {
-  const navigation = useNavigation();
   const today = useToday();
   const { activity, isLoading } = useWeekActivity(weekStart, [goal]);
   const progress = calculateGoalProgress(goal, activity);
@@ -34,23 +28,11 @@ export function TodayFocusProgress({ weekStart, goal }: FocusWeek): ReactNode {
   return (
     <ListCard>
       <Row gap="xs">
-        <Touchable
-          feedback="fade"
-          aria-label={`This week's focus: ${goal.title}, ${dayProgress}`}
-          onPress={() =>
-            navigation.navigate('Tabs', {
-              screen: 'HabitsTab',
-              params: { screen: 'Habits', pop: true },
-            })
-          }
-          style={styles.summary}
-        >
-          <IconDisc icon={GOAL_ICONS[goal.id]} />
-          <Column isFlexible gap="xs">
-            <CardHeader title={goal.title} caption={dayProgress} />
-            <LinearProgress fraction={getGoalFraction(progress)} />
-          </Column>
-        </Touchable>
+        <TodayFocusSummary
+          goal={goal}
+          dayProgress={dayProgress}
+          fraction={getGoalFraction(progress)}
+        />
         {!isLoading && canTickDate(progress, today, today) && (
           <Touchable
             role="checkbox"
@@ -72,13 +54,6 @@ export function TodayFocusProgress({ weekStart, goal }: FocusWeek): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: 11,
-  },
   checkbox: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -1,6 +1,8 @@
 import {
   addDaysToDate,
+  findHistoryStartMonth,
   getMeasuredFood,
+  getMonth,
   listSlotEntries,
   listUsualFoods,
   refreshCustomFoods,
@@ -8,10 +10,12 @@ import {
   type MeasuredFood,
 } from '@sorrel/domain';
 import { useDeferredValue, useMemo } from 'react';
-import { useRecentEntries } from './useRecentEntries';
+import { useMonthSummaries } from '../sync/useMonthSummaries';
+import { useRecords } from '../sync/useRecords';
 import { useSavedFoods } from './useSavedFoods';
 
 const USUAL_FOOD_LIMIT = 3;
+const HISTORY_DAY_COUNT = 14;
 
 interface MealSuggestions {
   usualFoods: MeasuredFood[];
@@ -20,8 +24,17 @@ interface MealSuggestions {
 }
 
 export function useMealSuggestions({ date, meal }: MealSlot): MealSuggestions {
+  const previousDate = addDaysToDate(date, -1);
+  const toMonth = getMonth(date);
+  const { summaries } = useMonthSummaries();
+  const fromMonth = findHistoryStartMonth(
+    summaries,
+    previousDate,
+    HISTORY_DAY_COUNT,
+  );
+  const { records } = useRecords('foodEntries', { fromMonth, toMonth });
   // Deferred, so that scanning the history does not delay the totals after a save.
-  const entries = useDeferredValue(useRecentEntries().records);
+  const entries = useDeferredValue(records);
   const customFoods = useSavedFoods('customFoods');
   return useMemo(() => {
     const usualFoods = refreshCustomFoods(
@@ -29,7 +42,7 @@ export function useMealSuggestions({ date, meal }: MealSlot): MealSuggestions {
       customFoods,
     );
     const previousDayEntries = listSlotEntries(entries, {
-      date: addDaysToDate(date, -1),
+      date: previousDate,
       meal,
     });
     return {
@@ -39,5 +52,5 @@ export function useMealSuggestions({ date, meal }: MealSlot): MealSuggestions {
         customFoods,
       ),
     };
-  }, [entries, customFoods, date, meal]);
+  }, [entries, customFoods, previousDate, meal]);
 }

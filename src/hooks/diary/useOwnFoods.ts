@@ -1,12 +1,10 @@
 import {
-  listRecentFoods,
   refreshCustomFoods,
   type Food,
-  type FoodEntry,
   type MeasuredFood,
 } from '@sorrel/domain';
-import { useMemo, useState } from 'react';
-import { useRecentEntries } from './useRecentEntries';
+import { useMemo } from 'react';
+import { useRecentFoods } from './useRecentFoods';
 import { useSavedFoods } from './useSavedFoods';
 
 export interface OwnFoods {
@@ -18,31 +16,16 @@ export interface OwnFoods {
   isLoading: boolean;
 }
 
-/** The recent foods are those at mount, so that logging one does not move rows. */
 export function useOwnFoods(): OwnFoods {
-  const { records, isLoading, hasPulled } = useRecentEntries();
-  const [initialEntries, setInitialEntries] = useState<
-    readonly FoodEntry[] | null
-  >(null);
-  if (
-    initialEntries === null &&
-    !isLoading &&
-    (hasPulled || records.length > 0)
-  ) {
-    setInitialEntries(records);
-  }
+  const loggedFoods = useRecentFoods();
   const savedFavorites = useSavedFoods('favoriteFoods');
   const customFoods = useSavedFoods('customFoods');
-  const isInitialLoad = isLoading && initialEntries === null;
 
   return useMemo(() => {
     const favoriteFoods = savedFavorites.map(
       food => customFoods.find(({ id }) => id === food.id) ?? food,
     );
-    const recentFoods = refreshCustomFoods(
-      listRecentFoods(initialEntries ?? []),
-      customFoods,
-    );
+    const recentFoods = refreshCustomFoods(loggedFoods ?? [], customFoods);
     const foods = [
       ...favoriteFoods,
       ...recentFoods.map(item => item.food),
@@ -54,7 +37,7 @@ export function useOwnFoods(): OwnFoods {
       recentFoods,
       customFoods,
       allFoods,
-      isLoading: isInitialLoad,
+      isLoading: loggedFoods === undefined,
     };
-  }, [initialEntries, savedFavorites, customFoods, isInitialLoad]);
+  }, [loggedFoods, savedFavorites, customFoods]);
 }

@@ -34,7 +34,6 @@ export function AddFoodScreen({
     [navigation, slot],
   );
   const quickAdd = useQuickAdd(slot, selectQuery);
-  const lastEntry = quickAdd.addedEntries.at(-1);
 
   return (
     <Screen>
@@ -68,13 +67,7 @@ export function AddFoodScreen({
           })
         }
       />
-      {lastEntry && (
-        <AddedFoodFooter
-          entry={lastEntry}
-          onUndo={() => quickAdd.undoEntry(lastEntry)}
-          onDone={navigation.popToTop}
-        />
-      )}
+      <AddedFoodFooter quickAdd={quickAdd} onDone={navigation.popToTop} />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import { listSlotEntries, MEALS, sumEntries } from '@sorrel/domain';
+import { MEALS, sumEntries } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DailyTotalsCard } from '../../components/diary/DailyTotalsCard';
-import { MealCard } from '../../components/diary/MealCard';
+import { MealList } from '../../components/diary/MealList';
 import {
   RAISED_BUTTON_CLEARANCE,
   RaisedAddButton,
@@ -61,15 +61,7 @@ export function TodayScreen(): ReactNode {
             </DailyTotalsCard>
             {date === today && <TodayOrderCard />}
             {date === today && <TodayFocusCard />}
-            {MEALS.map(meal => (
-              <MealCard
-                key={meal}
-                date={date}
-                meal={meal}
-                today={today}
-                entries={listSlotEntries(entries, { date, meal })}
-              />
-            ))}
+            <MealList date={date} today={today} entries={entries} />
           </>
         )}
         <View style={styles.clearance} />

@@ -2,8 +2,14 @@ import {
   createTestFoodEntry,
   TEST_FOOD,
 } from '../../../../tests/support/testRecords';
+import { listDates } from '../calendar';
 import { createPortionAmount } from './amounts';
-import { listRecentFoods, listUsualFoods, refreshCustomFoods } from './history';
+import {
+  findHistoryStartMonth,
+  listRecentFoods,
+  listUsualFoods,
+  refreshCustomFoods,
+} from './history';
 
 const TOAST = { ...TEST_FOOD, id: 'cofid-11-1001', name: 'Toast' };
 const FLAPJACK = { ...TEST_FOOD, id: 'custom-1', name: 'Flapjack' };
@@ -11,6 +17,20 @@ const TWO_FLAPJACKS = {
   food: FLAPJACK,
   amount: createPortionAmount({ label: 'serving', grams: 40 }, 2),
 };
+
+it.each([
+  ['2027-03-20', '2027-03'],
+  ['2027-03-05', '2026-12'],
+  ['2027-06-01', '2027-03'],
+  ['2026-01-01', '2026-01'],
+])('starts 14 logged days up to %s in %s', (toDate, expected) => {
+  const summaries = ['2026-11', '2026-12', '2027-03'].map(month => ({
+    month,
+    loggedDates: listDates(`${month}-01`, `${month}-20`),
+  }));
+
+  expect(findHistoryStartMonth(summaries, toDate, 14)).toBe(expected);
+});
 
 it('lists each recent food once with its latest amount, newest first', () => {
   const entries = [

@@ -1,6 +1,7 @@
+import { getMonth } from '../calendar';
 import { getFoodOrigin } from '../catalog';
 import type { Food, Meal } from '../nutrition';
-import type { FoodEntry } from '../records';
+import type { FoodEntry, MonthSummary } from '../records';
 import {
   createGramsAmount,
   createPortionAmount,
@@ -11,6 +12,23 @@ import {
 import { getMeasuredFood } from './entries';
 
 const MIN_USUAL_DAY_COUNT = 2;
+
+/** Returns the latest month to read from for dayCount logged days up to toDate. */
+export function findHistoryStartMonth(
+  summaries: readonly MonthSummary[],
+  toDate: string,
+  dayCount: number,
+): string {
+  let startMonth = getMonth(toDate);
+  let loggedDayCount = 0;
+  for (const { month, loggedDates } of [...summaries].reverse()) {
+    if (month <= startMonth && loggedDayCount < dayCount) {
+      startMonth = month;
+      loggedDayCount += loggedDates.filter(date => date <= toDate).length;
+    }
+  }
+  return startMonth;
+}
 
 /** entries are oldest first. Returns each food once with its latest amount, newest first. */
 export function listRecentFoods(entries: readonly FoodEntry[]): MeasuredFood[] {
