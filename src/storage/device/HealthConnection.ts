@@ -5,6 +5,7 @@ import {
   getRecentStepsStartDate,
   mergeStepDays,
 } from '@sorrel/domain';
+import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 import { logFailure } from '../../helpers/logFailure';
 import type { AppLifecycle } from '../../platform/appLifecycle';
@@ -109,7 +110,11 @@ export class HealthConnection {
   }
 
   private async recordAccess(access: HealthAccess): Promise<void> {
-    const { isEnabled, wasGranted } = await this.readCache();
+    const {
+      isEnabled,
+      wasGranted,
+      access: previousAccess,
+    } = await this.readCache();
     const isFirstGrant =
       isEnabled && !wasGranted && access.status === 'granted';
     if (isFirstGrant && !this.isStopped) {
@@ -117,7 +122,12 @@ export class HealthConnection {
         healthSyncEnabled: true,
       });
     }
-    await this.updateCache({ access, wasGranted: wasGranted || isFirstGrant });
+    if (isFirstGrant || !shallow(access, previousAccess)) {
+      await this.updateCache({
+        access,
+        wasGranted: wasGranted || isFirstGrant,
+      });
+    }
   }
 
   private async importSteps(): Promise<void> {

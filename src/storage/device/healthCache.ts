@@ -1,4 +1,4 @@
-import { stepDaySchema } from '@sorrel/domain';
+import { stepDaysSchema } from '@sorrel/domain';
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../../platform/keyValueStorage';
 import { createValueStore, type ValueStore } from '../valueStore';
@@ -18,7 +18,7 @@ const healthCacheSchema = v.object({
     }),
   ]),
   /** Ascending by date. */
-  stepDays: v.array(stepDaySchema),
+  stepDays: stepDaysSchema,
   /** YYYY-MM-DD, or null before the first step import. */
   lastStepImportDate: v.nullable(v.string()),
 });

@@ -4,12 +4,22 @@ import { addDaysToDate, listDates } from '../calendar';
 export const RECENT_STEP_DAY_COUNT = 30;
 
 /** Stored only on the device. */
-export const stepDaySchema = v.object({
+export interface StepDay {
   /** YYYY-MM-DD. */
-  date: v.string(),
-  steps: v.number(),
-});
-export type StepDay = v.InferOutput<typeof stepDaySchema>;
+  date: string;
+  steps: number;
+}
+
+function isStepDay(
+  value: Partial<Record<keyof StepDay, unknown>> | null,
+): boolean {
+  return typeof value?.date === 'string' && typeof value.steps === 'number';
+}
+
+// Launch validates every day of history, and v.object is slow without a JIT compiler.
+export const stepDaysSchema = v.custom<StepDay[]>(
+  value => Array.isArray(value) && value.every(isStepDay),
+);
 
 export function sumSteps(stepDays: readonly StepDay[]): number {
   return stepDays.reduce((total, day) => total + day.steps, 0);
