@@ -47,7 +47,7 @@ export function AddedFoodFooter({
   return (
     <ScreenFooter>
       <Row canWrap gap="md" justify="flex-end" style={styles.row}>
-        <TextColumn minWidth={130}>
+        <TextColumn minWidth={116}>
           <AppText variant="label">{formatTitle(entry)}</AppText>
           <AppText variant="caption" color="textMuted">
             {formatDescription(entry)}
