@@ -1,10 +1,7 @@
-import {
-  createVersionSchema,
-  type RecordType,
-  type RecordVersion,
-} from '@sorrel/domain';
+import type { RecordType, RecordVersion } from '@sorrel/domain';
 import * as v from 'valibot';
 import type { AccountStorage } from './AccountStorage';
+import { getPartitionFormat } from './partitionFormats';
 
 /** The syncedAt timestamp and id of the last document pulled. */
 const pullCursorSchema = v.object({
@@ -72,7 +69,7 @@ export class ConfirmedStore<T extends RecordType> {
     );
     const { values, corruptNames } = await this.storage.readValues(
       unloaded.map(partition => this.namePrefix + partition),
-      v.array(createVersionSchema(this.type)),
+      getPartitionFormat(this.type).schema,
     );
     if (corruptNames.length > 0) {
       // In this order, a restart between the two writes still re-pulls.
@@ -119,9 +116,13 @@ export class ConfirmedStore<T extends RecordType> {
       }
       changed.set(version.partition, versionsById);
     }
-    const valuesByName = new Map<string, RecordVersion<T>[]>();
+    const valuesByName = new Map<string, unknown>();
+    const { encodeVersions } = getPartitionFormat(this.type);
     for (const [partition, versionsById] of changed) {
-      valuesByName.set(this.namePrefix + partition, [...versionsById.values()]);
+      valuesByName.set(
+        this.namePrefix + partition,
+        encodeVersions([...versionsById.values()]),
+      );
     }
     await this.storage.writeValues(valuesByName);
     for (const [partition, versionsById] of changed) {
