@@ -38,7 +38,10 @@ test('typing after a quick add replaces the query without another tap', async ({
     .getByRole('button', { name: 'Add Chicken breast, 150 g' })
     .first()
     .click();
-  await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
+  await expect(page.getByRole('searchbox')).toHaveJSProperty(
+    'selectionStart',
+    0,
+  );
 
   await page.keyboard.type('2 slices toast');
 

@@ -7,6 +7,10 @@ import {
   setOnline,
 } from '../browser/support/preview';
 import { SERVER_ONLY_BARCODE, UNKNOWN_BARCODE } from '../support/testDiary';
+import {
+  createPatientWithHabits,
+  FIRST_MEAL_BADGE,
+} from '../support/testHabits';
 import { createTestPatient } from '../support/testUsers';
 import { captureScreen } from './support/captureScreen';
 
@@ -66,7 +70,11 @@ test('Today with a history', async ({ page }) => {
 });
 
 test('logging as a new patient', async ({ page }) => {
-  await openPreview(page, await createTestPatient());
+  // The first badge's celebration would cover the header.
+  await openPreview(
+    page,
+    await createPatientWithHabits({ badges: [FIRST_MEAL_BADGE] }),
+  );
   await captureWithText(page, 'today-empty', 'Nothing logged yet');
   await clickFirstButton(page, 'Add food');
   await captureWithText(page, 'add-food-empty', 'What did you have?');
@@ -91,7 +99,7 @@ test('logging as a new patient', async ({ page }) => {
   await clickFirstButton(page, /Heinz · /);
   await captureWithText(page, 'portion', 'What this adds to your day');
   await page.getByRole('radio', { name: 'Grams' }).click();
-  await page.keyboard.type('5001');
+  await page.getByLabel('Amount in grams').fill('5001');
   await captureWithText(page, 'portion-invalid', /^Enter an amount/);
   await page.getByLabel('Amount in grams').fill('830');
   await clickFirstButton(page, /^Add to (breakfast|lunch|dinner|snacks)/);
