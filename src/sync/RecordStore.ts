@@ -11,6 +11,7 @@ import type { LocalDatabase } from '../storage/LocalDatabase';
 import type { RecordSyncState } from '../storage/Outbox';
 import type { MonthRange } from '../storage/RecordTable';
 
+type AnyOutbox = LocalDatabase['tables'][RecordType]['outbox'];
 type EditableType = Exclude<RecordType, 'profile' | 'badges' | 'messages'>;
 type CreateOnlyType = 'badges' | 'messages' | 'weighIns';
 
@@ -124,25 +125,20 @@ export class RecordStore {
 
   /** Includes the refused mutations. */
   countPendingMutations(): number {
-    return RECORD_TYPES.reduce(
-      (count, type) =>
-        count + this.database.tables[type].outbox.countMutations(),
-      0,
-    );
+    return this.sumOutboxCounts(outbox => outbox.countMutations());
   }
 
   countRefusedMutations(): number {
-    return RECORD_TYPES.reduce(
-      (count, type) =>
-        count + this.database.tables[type].outbox.countRefusedMutations(),
-      0,
-    );
+    return this.sumOutboxCounts(outbox => outbox.countRefusedMutations());
   }
 
   countCorruptMutations(): number {
+    return this.sumOutboxCounts(outbox => outbox.countCorruptMutations());
+  }
+
+  private sumOutboxCounts(getCount: (outbox: AnyOutbox) => number): number {
     return RECORD_TYPES.reduce(
-      (count, type) =>
-        count + this.database.tables[type].outbox.countCorruptMutations(),
+      (total, type) => total + getCount(this.database.tables[type].outbox),
       0,
     );
   }

@@ -5,8 +5,9 @@ import {
   type MeasuredFood,
 } from '@sorrel/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useId, useSyncExternalStore } from 'react';
+import { useId } from 'react';
 import type { RecordStore } from '../../sync/RecordStore';
+import { useHasPulled } from '../sync/useHasPulled';
 import { useRecordStore } from '../sync/useRecordStore';
 import { useToday } from '../useToday';
 
@@ -33,9 +34,7 @@ export function useRecentFoods(): readonly MeasuredFood[] | undefined {
   const store = useRecordStore();
   const today = useToday();
   const mountId = useId();
-  const hasPulled = useSyncExternalStore(store.subscribe, () =>
-    store.hasPulled('foodEntries'),
-  );
+  const hasPulled = useHasPulled('foodEntries');
   return useQuery({
     queryKey: ['recentFoods', mountId, hasPulled],
     queryFn: () => readRecentFoods(store, today),

@@ -1,6 +1,7 @@
 import type { RecordByType, RecordType } from '@sorrel/domain';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { MonthRange } from '../../storage/RecordTable';
+import { useHasPulled } from './useHasPulled';
 import { useLoadedSnapshot } from './useLoadedSnapshot';
 import { useRecordStore } from './useRecordStore';
 
@@ -30,9 +31,7 @@ export function useRecords<T extends RecordType>(
     () => store.getRecords(type, range),
     useCallback(() => store.readRecords(type, range), [store, type, range]),
   );
-  const hasPulled = useSyncExternalStore(store.subscribe, () =>
-    store.hasPulled(type),
-  );
+  const hasPulled = useHasPulled(type);
   return {
     records: records ?? NO_RECORDS,
     isLoading: records === null,
